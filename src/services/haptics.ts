@@ -1,0 +1,6 @@
+export type HapticKind = 'press' | 'selection' | 'success';
+
+export interface Haptics {
+  /** Never throws: a device may have no haptic engine. */
+  play(kind: HapticKind): void;
+}
