@@ -31,6 +31,21 @@ export function countDaysInRange(startDate: LocalDate, endDate: LocalDate): numb
   return toEpochDay(endDate) - toEpochDay(startDate) + 1;
 }
 
+/** Lists the dates from `startDate` through `endDate`. It formats one `Date` per month, not one per day. */
+export function listDatesInRange(startDate: LocalDate, endDate: LocalDate): LocalDate[] {
+  const dates: LocalDate[] = [];
+  const endDay = toEpochDay(endDate);
+  for (let day = toEpochDay(startDate); day <= endDay;) {
+    const date = new Date(day * MILLISECONDS_PER_DAY);
+    const monthPrefix = date.toISOString().slice(0, 8);
+    const nextMonthDay = Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1) / MILLISECONDS_PER_DAY;
+    for (let dayOfMonth = date.getUTCDate(); day < nextMonthDay && day <= endDay; day += 1, dayOfMonth += 1) {
+      dates.push(monthPrefix + (dayOfMonth < 10 ? `0${dayOfMonth}` : dayOfMonth));
+    }
+  }
+  return dates;
+}
+
 export function getEpochDayWeekday(epochDay: number): IsoWeekday {
   // Epoch day 0 is a Thursday; the second modulo covers negative values.
   return ((((epochDay + 3) % 7) + 7) % 7) + 1;

@@ -1,0 +1,61 @@
+import type { CatchUpPlan } from './entities';
+import { toEpochDay, type LocalDate } from './local-date';
+import { getTimelineDay, listScheduledDays, type Timeline } from './timeline';
+
+/** A stored plan, with the epoch days that follow from the schedule and the logs. */
+export interface ResolvedPlan {
+  plan: CatchUpPlan;
+  createdDay: number;
+  /** The first day on which the plan cannot apply; Infinity if `endedOn` is null. */
+  endedDay: number;
+  /** The window's writing days; null for a spread plan. */
+  window: readonly number[] | null;
+  /** The first day at whose end the logs leave no deficit; Infinity if there is none. */
+  clearedDay: number;
+}
+
+/** Ends every plan on `date` at the latest. Returns only the plans whose `endedOn` changes. */
+export function endCatchUpPlans(plans: readonly CatchUpPlan[], date: LocalDate): CatchUpPlan[] {
+  return plans
+    .filter(({ endedOn }) => endedOn === null || endedOn > date)
+    .map((plan) => ({ ...plan, endedOn: date, active: false }));
+}
+
+function findClearedDay(timeline: Timeline, fromDay: number, endedDay: number): number {
+  for (let day = fromDay; day < endedDay && day <= timeline.deadlineDay; day += 1) {
+    const { writtenBefore, netWords, plannedAtDayEnd } = getTimelineDay(timeline, day);
+    if (writtenBefore + netWords >= plannedAtDayEnd) return day;
+  }
+  return Infinity;
+}
+
+function resolvePlan(timeline: Timeline, plan: CatchUpPlan): ResolvedPlan {
+  const createdDay = toEpochDay(plan.createdOn);
+  const endedDay = plan.endedOn === null ? Infinity : toEpochDay(plan.endedOn);
+  const window = plan.windowDays === null ? null : listScheduledDays(timeline, createdDay, plan.windowDays);
+  // A window needs a deficit at the start of its first day, which a back-dated log can remove.
+  const fromDay = window?.[0] === createdDay ? createdDay - 1 : createdDay;
+  return { plan, createdDay, endedDay, window, clearedDay: findClearedDay(timeline, fromDay, endedDay) };
+}
+
+/** Returns the plans that can apply on at least one day, ordered by `createdDay`. */
+export function resolvePlans(timeline: Timeline, plans: readonly CatchUpPlan[]): ResolvedPlan[] {
+  return plans
+    .map((plan) => resolvePlan(timeline, plan))
+    .filter(({ createdDay, endedDay }) => createdDay < endedDay)
+    .sort((first, second) => first.createdDay - second.createdDay);
+}
+
+/** Binary search: `resolvedPlans` is ordered and its day ranges are disjoint. */
+export function findApplicablePlan(resolvedPlans: readonly ResolvedPlan[], day: number): ResolvedPlan | null {
+  let lowIndex = 0;
+  let highIndex = resolvedPlans.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    const resolvedPlan = resolvedPlans[middleIndex];
+    if (!resolvedPlan || day < resolvedPlan.createdDay) highIndex = middleIndex;
+    else if (day >= resolvedPlan.endedDay) lowIndex = middleIndex + 1;
+    else return resolvedPlan;
+  }
+  return null;
+}

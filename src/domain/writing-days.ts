@@ -1,0 +1,43 @@
+import type { Project } from './entities';
+import { getEpochDayWeekday, ISO_WEEKDAYS, toEpochDay, type LocalDate } from './local-date';
+
+export type WritingSchedule = Pick<Project, 'writingWeekdays' | 'timeOff'>;
+
+/** Returns one flag per epoch day from `startDay` through `endDay`: true for a writing day. */
+export function listWritingDayFlags(schedule: WritingSchedule, startDay: number, endDay: number): boolean[] {
+  const firstWeekFlags = ISO_WEEKDAYS.map((_, offset) =>
+    schedule.writingWeekdays.includes(getEpochDayWeekday(startDay + offset)),
+  );
+  const flags: boolean[] = [];
+  for (let index = 0; index <= endDay - startDay; index += 1) flags.push(firstWeekFlags[index % 7] === true);
+
+  for (const { startDate, endDate } of schedule.timeOff) {
+    // `fill` reads a negative index as an offset from the end.
+    const startIndex = Math.max(0, toEpochDay(startDate) - startDay);
+    const endIndex = Math.max(0, toEpochDay(endDate) - startDay + 1);
+    flags.fill(false, startIndex, endIndex);
+  }
+  return flags;
+}
+
+/** Returns the writing days from `startDay` through `endDay` as ascending epoch days. */
+export function listWritingDays(schedule: WritingSchedule, startDay: number, endDay: number): number[] {
+  const writingDays: number[] = [];
+  listWritingDayFlags(schedule, startDay, endDay).forEach((flag, index) => {
+    if (flag) writingDays.push(startDay + index);
+  });
+  return writingDays;
+}
+
+/** Counts the writing days from `startDate` through `endDate`, both included; 0 for a reversed range. */
+export function countWritingDays(
+  schedule: WritingSchedule,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): number {
+  return listWritingDays(schedule, toEpochDay(startDate), toEpochDay(endDate)).length;
+}
+
+export function isWritingDay(schedule: WritingSchedule, date: LocalDate): boolean {
+  return countWritingDays(schedule, date, date) === 1;
+}
