@@ -6,7 +6,7 @@ import { getTimelineDay, listScheduledDays, type Timeline } from './timeline';
 export interface ResolvedPlan {
   plan: CatchUpPlan;
   createdDay: number;
-  /** The first day on which the plan cannot apply; Infinity if `endedOn` is null. */
+  /** The first day on which the plan cannot apply; Infinity if there is none. */
   endedDay: number;
   /** The window's writing days; null for a spread plan. */
   window: readonly number[] | null;
@@ -29,21 +29,25 @@ function findClearedDay(timeline: Timeline, fromDay: number, endedDay: number): 
   return Infinity;
 }
 
-function resolvePlan(timeline: Timeline, plan: CatchUpPlan): ResolvedPlan {
+function resolvePlan(timeline: Timeline, plan: CatchUpPlan, nextPlan: CatchUpPlan | undefined): ResolvedPlan {
   const createdDay = toEpochDay(plan.createdOn);
-  const endedDay = plan.endedOn === null ? Infinity : toEpochDay(plan.endedOn);
+  // An imported plan may lack the `endedOn` that its successor would have set.
+  const endedDay = Math.min(
+    plan.endedOn === null ? Infinity : toEpochDay(plan.endedOn),
+    nextPlan ? toEpochDay(nextPlan.createdOn) : Infinity,
+  );
   const window = plan.windowDays === null ? null : listScheduledDays(timeline, createdDay, plan.windowDays);
   // A window needs a deficit at the start of its first day, which a back-dated log can remove.
   const fromDay = window?.[0] === createdDay ? createdDay - 1 : createdDay;
   return { plan, createdDay, endedDay, window, clearedDay: findClearedDay(timeline, fromDay, endedDay) };
 }
 
-/** Returns the plans that can apply on at least one day, ordered by `createdDay`. */
+/** Returns the plans ordered by `createdDay`, without those that ended on the day they were created. */
 export function resolvePlans(timeline: Timeline, plans: readonly CatchUpPlan[]): ResolvedPlan[] {
   return plans
-    .map((plan) => resolvePlan(timeline, plan))
-    .filter(({ createdDay, endedDay }) => createdDay < endedDay)
-    .sort((first, second) => first.createdDay - second.createdDay);
+    .filter(({ createdOn, endedOn }) => endedOn === null || endedOn > createdOn)
+    .sort((first, second) => (first.createdOn + first.id < second.createdOn + second.id ? -1 : 1))
+    .map((plan, index, sortedPlans) => resolvePlan(timeline, plan, sortedPlans[index + 1]));
 }
 
 /** Binary search: `resolvedPlans` is ordered and its day ranges are disjoint. */

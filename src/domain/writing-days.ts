@@ -1,16 +1,16 @@
 import type { Project } from './entities';
-import { getEpochDayWeekday, ISO_WEEKDAYS, toEpochDay, type LocalDate } from './local-date';
+import { getEpochDayWeekday, toEpochDay, type LocalDate } from './local-date';
 
 export type WritingSchedule = Pick<Project, 'writingWeekdays' | 'timeOff'>;
 
 /** Returns one flag per epoch day from `startDay` through `endDay`: true for a writing day. */
 export function listWritingDayFlags(schedule: WritingSchedule, startDay: number, endDay: number): boolean[] {
-  const firstWeekFlags = ISO_WEEKDAYS.map((_, offset) =>
-    schedule.writingWeekdays.includes(getEpochDayWeekday(startDay + offset)),
-  );
-  const flags: boolean[] = [];
-  for (let index = 0; index <= endDay - startDay; index += 1) flags.push(firstWeekFlags[index % 7] === true);
+  const flags = new Array<boolean>(Math.max(0, endDay - startDay + 1)).fill(true);
 
+  for (let offset = 0; offset < 7; offset += 1) {
+    if (schedule.writingWeekdays.includes(getEpochDayWeekday(startDay + offset))) continue;
+    for (let index = offset; index < flags.length; index += 7) flags[index] = false;
+  }
   for (const { startDate, endDate } of schedule.timeOff) {
     // `fill` reads a negative index as an offset from the end.
     const startIndex = Math.max(0, toEpochDay(startDate) - startDay);
