@@ -25,10 +25,10 @@ const dateArbitrary = fc
   .map(fromEpochDay);
 const catchUpDaysArbitrary = fc.integer({ min: 3, max: 14 });
 
-/** Any code point but NUL, mixed with the characters that JSON and SQL escape. */
+/** Any code point, mixed with a lone surrogate and the characters that JSON and SQL escape. */
 function createTextArbitrary(maxLength: number) {
-  const codePoint = fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }).filter((text) => text !== '\0');
-  const unit = fc.oneof(codePoint, fc.constantFrom('"', "'", '\\', '\n', '\u2028', '?', 'a'));
+  const codePoint = fc.string({ unit: 'binary', minLength: 1, maxLength: 1 });
+  const unit = fc.oneof(codePoint, fc.constantFrom('"', "'", '\\', '\n', '\u2028', '\0', '\ud83d', '?', 'a'));
   return fc.string({ unit, minLength: 1, maxLength, size: 'max' }).filter((text) => text.trim() !== '');
 }
 
