@@ -7,7 +7,7 @@ export interface PickedFile {
 export interface Files {
   /** Opens the system file picker. Resolves to null on cancel. */
   pickFile(): Promise<PickedFile | null>;
-  /** Writes a UTF-8 file for sharing and returns its URI. Deletes earlier temporary files. */
+  /** Writes a UTF-8 file for sharing and returns its URI. Deletes expired temporary files. */
   writeTemporaryFile(fileName: string, text: string): Promise<string>;
 
   /** Documents are private files that persist across restarts. */

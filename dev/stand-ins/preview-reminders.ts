@@ -1,0 +1,29 @@
+import type { Reminders, ScheduledReminder } from '@/services/reminders';
+
+import { readPreviewSettings } from './preview-settings';
+
+export interface PreviewReminders extends Reminders {
+  getScheduledReminders(): readonly ScheduledReminder[];
+  simulateTap(path: string): void;
+}
+
+/** Records the schedule and delivers no notification. */
+export function createPreviewReminders(): PreviewReminders {
+  const listeners = new Set<(path: string) => void>();
+  const hasPermission = async (): Promise<boolean> => !readPreviewSettings().deniedPermissions.notifications;
+  let scheduledReminders: readonly ScheduledReminder[] = [];
+
+  return {
+    getScheduledReminders: () => scheduledReminders,
+    simulateTap: (path) => listeners.forEach((listener) => listener(path)),
+    hasPermission,
+    requestPermission: hasPermission,
+    async replaceAll(reminders) {
+      scheduledReminders = reminders;
+    },
+    subscribeToTaps(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import initSqlJs, { type Database } from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
+
+import { createSqliteStorage } from '@/storage/sqlite-storage';
+import type { Storage } from '@/storage/storage';
+import { createTaskQueue } from '@/storage/task-queue';
+
+import { runStoreRequest } from './indexed-db';
+import { readPreviewSettings, updatePreviewSettings } from './preview-settings';
+import { createSqlJsDriver } from './sql-js-driver';
+
+const FILE_NAME = 'inkpace.db';
+
+export interface PreviewStorage extends Storage {
+  failNextWrite(): void;
+}
+
+/** Opens an in-memory copy of the database file that IndexedDB holds. */
+async function openDatabaseCopy(): Promise<Database> {
+  const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
+  return new sqlJs.Database(
+    await runStoreRequest<Uint8Array | undefined>('databases', (store) => store.get(FILE_NAME)),
+  );
+}
+
+/** The real SQLite storage on sql.js. A write resolves only after IndexedDB has committed the file. */
+export function createPreviewStorage(): PreviewStorage {
+  const enqueueTask = createTaskQueue();
+  let shouldFailNextWrite = false;
+
+  // Each operation opens its own copy, so a failed save leaves no trace and a second tab's rows are kept.
+  function runOnCopy<Result>(
+    task: (storage: Storage, database: Database) => Promise<Result>,
+  ): Promise<Result> {
+    return enqueueTask(async () => {
+      const database = await openDatabaseCopy();
+      const storage = createSqliteStorage(async () => createSqlJsDriver(database));
+      return task(storage, database).finally(() => database.close());
+    });
+  }
+
+  return {
+    failNextWrite() {
+      shouldFailNextWrite = true;
+    },
+    async load() {
+      if (readPreviewSettings().shouldFailNextLoad) {
+        updatePreviewSettings({ shouldFailNextLoad: false });
+        throw new Error('Injected load failure');
+      }
+      return runOnCopy((storage) => storage.load());
+    },
+    async write(changes) {
+      if (shouldFailNextWrite) {
+        shouldFailNextWrite = false;
+        throw new Error('Injected write failure');
+      }
+      await runOnCopy(async (storage, database) => {
+        await storage.write(changes);
+        const bytes = database.export();
+        await runStoreRequest('databases', (store) => store.put(bytes, FILE_NAME));
+      });
+    },
+  };
+}
