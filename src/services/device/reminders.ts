@@ -1,0 +1,83 @@
+// Importing this library makes no network request: it registers for push only after `getExpoPushTokenAsync`.
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { createTaskQueue } from '@/storage/task-queue';
+
+import type { Reminders, ScheduledReminder } from '../reminders';
+import { toEpochMilliseconds } from './clock';
+
+const CHANNEL_ID = 'daily-reminder';
+
+/** iOS truncates a trigger to whole seconds and throws unless it is still in the future. */
+const MIN_LEAD_MILLISECONDS = 1_000;
+
+const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  // Android shows no banner for a silent notification.
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
+
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Daily reminder',
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+async function scheduleReminder({ date, hour, minute, title, body, path }: ScheduledReminder): Promise<void> {
+  const epochMilliseconds = toEpochMilliseconds({ date, hour, minute, second: 0 });
+  if (epochMilliseconds - Date.now() < MIN_LEAD_MILLISECONDS) return;
+  await Notifications.scheduleNotificationAsync({
+    content: { title, body, sound: true, data: { path } },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: epochMilliseconds,
+      channelId: CHANNEL_ID,
+    },
+  });
+}
+
+async function replaceReminders(reminders: readonly ScheduledReminder[]): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  if (reminders.length > 0) await createAndroidChannel();
+  for (const reminder of reminders) await scheduleReminder(reminder);
+}
+
+export function createDeviceReminders(): Reminders {
+  const enqueueTask = createTaskQueue();
+  let lastTappedId: string | null = null;
+
+  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+
+  return {
+    hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+    async requestPermission() {
+      // Android 13 shows the prompt only after a channel exists.
+      await createAndroidChannel();
+      const response = await Notifications.requestPermissionsAsync({
+        ios: { allowAlert: true, allowSound: true },
+      });
+      return response.granted;
+    },
+    replaceAll: (reminders) => enqueueTask(() => replaceReminders(reminders)),
+    subscribeToTaps(listener) {
+      function handleResponse({ notification: { request } }: Notifications.NotificationResponse): void {
+        Notifications.clearLastNotificationResponse();
+        // The tap that launches the app can arrive both as the last response and as an event.
+        if (request.identifier === lastTappedId) return;
+        lastTappedId = request.identifier;
+        const path = request.content.data?.path;
+        if (typeof path === 'string') listener(path);
+      }
+
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      return () => subscription.remove();
+    },
+  };
+}
