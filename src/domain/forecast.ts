@@ -15,6 +15,8 @@ import { isWritingDay, listWritingDayFlags, listWritingDays } from './writing-da
 
 const SAMPLE_WRITING_DAYS = 14;
 const MIN_DATA_DAYS = 3;
+/** Keeps a floating-point error in a fractional pace from adding a day. */
+const WORD_TOLERANCE = 0.001;
 
 export interface Forecast {
   finishDate: LocalDate;
@@ -62,8 +64,7 @@ export function calculateForecast(input: ProgressInput): Forecast | null {
   const isTodayIncomplete = !isTodaySampled && isWritingDay(project, today);
   const writtenAtEndOfToday = timeline.written + (isTodayIncomplete ? Math.max(0, pace - todayWords) : 0);
 
-  // Half a word of tolerance keeps a floating-point error from adding a day.
-  const neededDayCount = Math.ceil((project.targetWords - writtenAtEndOfToday - 0.5) / pace);
+  const neededDayCount = Math.ceil((project.targetWords - writtenAtEndOfToday - WORD_TOLERANCE) / pace);
   const maxDay = toEpochDay(getLatestDeadline(project.startDate));
   const finishDay =
     neededDayCount <= 0 ? currentDay : listWritingDays(project, currentDay + 1, maxDay)[neededDayCount - 1];
@@ -87,7 +88,7 @@ export function buildForecastSeries(input: ProgressInput, endDate: LocalDate): F
   let written = forecast.writtenAtEndOfToday;
   return listDatesInRange(today, lastDate).map((date, index) => {
     if (index > 0 && flags[index]) written += forecast.wordsPerWritingDay;
-    return { date, writtenWords: Math.min(project.targetWords, Math.round(written)) };
+    return { date, writtenWords: Math.min(project.targetWords, Math.floor(written + WORD_TOLERANCE)) };
   });
 }
 
