@@ -10,7 +10,7 @@ export interface ResolvedPlan {
   endedDay: number;
   /** The window's writing days; null for a spread plan. */
   window: readonly number[] | null;
-  /** The first day at whose end the logs leave no deficit; Infinity if there is none. */
+  /** The first day on which the logs leave no deficit; Infinity if there is none. */
   clearedDay: number;
 }
 
@@ -38,8 +38,10 @@ function resolvePlan(timeline: Timeline, plan: CatchUpPlan, nextPlan: CatchUpPla
   );
   const window = plan.windowDays === null ? null : listScheduledDays(timeline, createdDay, plan.windowDays);
   // A window needs a deficit at the start of its first day, which a back-dated log can remove.
-  const fromDay = window?.[0] === createdDay ? createdDay - 1 : createdDay;
-  return { plan, createdDay, endedDay, window, clearedDay: findClearedDay(timeline, fromDay, endedDay) };
+  const { writtenBefore, plannedAtDayStart } = getTimelineDay(timeline, createdDay);
+  const startsWithoutDeficit = window?.[0] === createdDay && writtenBefore >= plannedAtDayStart;
+  const clearedDay = startsWithoutDeficit ? createdDay : findClearedDay(timeline, createdDay, endedDay);
+  return { plan, createdDay, endedDay, window, clearedDay };
 }
 
 /** Returns the plans ordered by `createdDay`, without those that ended on the day they were created. */

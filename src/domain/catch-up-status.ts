@@ -8,7 +8,7 @@ import { getTimelineDay, getWrittenAtStartOfToday, type Timeline } from './timel
 function getClearedDay(timeline: Timeline, resolvedPlan: ResolvedPlan, currentDay: number): number | null {
   if (resolvedPlan.clearedDay < currentDay) return resolvedPlan.clearedDay;
   const { plannedAtDayStart, plannedAtDayEnd } = getTimelineDay(timeline, currentDay);
-  // Only logs dated after today can remove the deficit at the start of today without setting `clearedDay`.
+  // Today is judged by the full total, which includes any logs dated after today.
   const isWindowDayWithoutDeficit =
     resolvedPlan.window?.includes(currentDay) &&
     getWrittenAtStartOfToday(timeline, currentDay) >= plannedAtDayStart;
