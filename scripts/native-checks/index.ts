@@ -1,0 +1,20 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { registerAndroidProjectChecks } from './android-project-checks';
+import { registerAndroidResourceChecks } from './android-resource-checks';
+import { registerIosProjectChecks } from './ios-project-checks';
+import { registerKotlinChecks } from './kotlin-checks';
+import { runPrebuild } from './prebuild';
+import { registerSwiftChecks } from './swift-checks';
+
+const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'inkpace-native-'));
+process.on('exit', () => rmSync(temporaryDirectory, { recursive: true }));
+
+runPrebuild(temporaryDirectory);
+registerIosProjectChecks(temporaryDirectory);
+registerAndroidProjectChecks(temporaryDirectory);
+registerAndroidResourceChecks();
+registerSwiftChecks(temporaryDirectory);
+registerKotlinChecks(temporaryDirectory);
