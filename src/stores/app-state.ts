@@ -33,7 +33,11 @@ export function createInitialState(today: LocalDate): AppState {
   return { loadStatus: 'loading', today, settings: DEFAULT_SETTINGS, projectsById: new Map() };
 }
 
-export function getProjectState(state: AppState, projectId: string): ProjectState {
+/** Throws `ValidationError` for a deleted project, which an Undo or an open sheet can still refer to. */
+export function getProjectState<Rows>(
+  state: { projectsById: ReadonlyMap<string, Rows> },
+  projectId: string,
+): Rows {
   const projectState = state.projectsById.get(projectId);
   if (!projectState) throw new ValidationError('This project no longer exists.');
   return projectState;

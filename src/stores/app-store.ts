@@ -6,6 +6,7 @@ import { assertLogsFitProject } from '@/domain/project-invariants';
 import { resolveToday } from '@/domain/today';
 import type { Services } from '@/services/services';
 import { NewerSchemaError, type StorageChange } from '@/storage/storage';
+import { createTaskQueue } from '@/storage/task-queue';
 
 import { createInitialState, type AppState } from './app-state';
 import { applyChange, groupRowsByProject, type TableState } from './apply-change';
@@ -23,6 +24,11 @@ export type ChangeBuilder = (
   context: CommitContext,
 ) => readonly StorageChange[] | Promise<readonly StorageChange[]>;
 
+export interface ChangesWithResult<Result> {
+  changes: readonly StorageChange[];
+  result: Result;
+}
+
 export interface AppStore extends Omit<StoreApi<AppState>, 'setState'> {
   /** Reads the database. A failure is reported through `loadStatus`. */
   load(): Promise<void>;
@@ -33,6 +39,10 @@ export interface AppStore extends Omit<StoreApi<AppState>, 'setState'> {
    * The state changes only after the transaction succeeds. Resolves to the new state.
    */
   commit(buildChanges: ChangeBuilder): Promise<AppState>;
+  /** `commit` for an action that also returns a value, such as the id of the row that it creates. */
+  commitWithResult<Result>(
+    buildChanges: (context: CommitContext) => ChangesWithResult<Result> | Promise<ChangesWithResult<Result>>,
+  ): Promise<{ state: AppState; result: Result }>;
 }
 
 export type AppStoreServices = Pick<Services, 'storage' | 'clock' | 'generateId' | 'logError'>;
@@ -41,14 +51,7 @@ export function createAppStore({ storage, clock, generateId, logError }: AppStor
   const readToday = (settings: Settings): LocalDate =>
     resolveToday(clock.getLocalDateTime(), settings.dayEndHour);
   const { setState, ...store } = createStore<AppState>(() => createInitialState(readToday(DEFAULT_SETTINGS)));
-  let lastTask: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task);
-    // The caller receives the rejection through `result`; the queue continues.
-    lastTask = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   /** Derived columns are recomputed on each load, so a failure to store them does not block the state. */
   async function publishTables(tables: TableState): Promise<void> {
@@ -71,10 +74,8 @@ export function createAppStore({ storage, clock, generateId, logError }: AppStor
     if (state.loadStatus === 'ready' && state.today !== readToday(state.settings)) await publishTables(state);
   }
 
-  async function commitChanges(buildChanges: ChangeBuilder): Promise<AppState> {
-    await applyDateChange();
+  async function writeChanges(changes: readonly StorageChange[]): Promise<AppState> {
     const previousState = store.getState();
-    const changes = await buildChanges({ state: previousState, timestamp: clock.getTimestamp(), generateId });
     const tables = changes.reduce<TableState>(applyChange, previousState);
     for (const [projectId, rows] of tables.projectsById) {
       if (rows !== previousState.projectsById.get(projectId)) assertLogsFitProject(rows.project, rows.logs);
@@ -85,10 +86,23 @@ export function createAppStore({ storage, clock, generateId, logError }: AppStor
     return state;
   }
 
+  async function createCommitContext(): Promise<CommitContext> {
+    const { loadStatus } = store.getState();
+    if (loadStatus !== 'ready') throw new Error(`Cannot commit while loadStatus is "${loadStatus}"`);
+    await applyDateChange();
+    return { state: store.getState(), timestamp: clock.getTimestamp(), generateId };
+  }
+
   return {
     ...store,
     load: () => enqueueTask(loadTables),
     refreshToday: () => enqueueTask(applyDateChange),
-    commit: (buildChanges) => enqueueTask(() => commitChanges(buildChanges)),
+    commit: (buildChanges) =>
+      enqueueTask(async () => writeChanges(await buildChanges(await createCommitContext()))),
+    commitWithResult: (buildChanges) =>
+      enqueueTask(async () => {
+        const { changes, result } = await buildChanges(await createCommitContext());
+        return { state: await writeChanges(changes), result };
+      }),
   };
 }

@@ -1,7 +1,7 @@
 import type { CatchUpPlan, Settings, StoredData, WordLog } from '@/domain/entities';
 import type { StorageChange } from '@/storage/storage';
 
-import type { ProjectRows } from './app-state';
+import { getProjectState, type ProjectRows } from './app-state';
 
 /** The in-memory copy of the tables, grouped by project. */
 export interface TableState {
@@ -50,8 +50,7 @@ function updateProjectRows(
   projectId: string,
   getUpdate: (rows: ProjectRows) => Partial<ProjectRows>,
 ): TableState {
-  const rows = tables.projectsById.get(projectId);
-  if (!rows) throw new Error(`No project has projectId "${projectId}"`);
+  const rows = getProjectState(tables, projectId);
   return setProjectRows(tables, { ...rows, ...getUpdate(rows) });
 }
 

@@ -1,0 +1,1 @@
+export { ProjectFormScreen as default } from '@/components/project-form/ProjectFormScreen';

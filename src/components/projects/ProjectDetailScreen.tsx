@@ -1,0 +1,79 @@
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import type { NavigationProp } from 'expo-router/react-navigation';
+import { useState, type ReactElement } from 'react';
+
+import { LogSheet } from '@/components/logs/LogSheet';
+import type { ProjectProps } from '@/components/shell/ProjectRoute';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { getProjectPath, type ProjectSubpath } from '@/domain/route-paths';
+import { useToday } from '@/hooks/use-app';
+
+import { DonutCard } from './DonutCard';
+import { ExtendDeadlineSheet } from './ExtendDeadlineSheet';
+import { PhaseCard } from './PhaseCard';
+import { ProjectActions, type ProjectSheetName } from './ProjectActions';
+import { ProjectStats } from './ProjectStats';
+import { TodayCard } from './TodayCard';
+
+export function ProjectDetailScreen({ projectState }: ProjectProps): ReactElement {
+  const { project, progress } = projectState;
+  const today = useToday();
+  const navigation = useNavigation<NavigationProp<{ detail: { sheet?: string } }>>();
+  const { sheet: linkedSheetName } = useLocalSearchParams<{ sheet?: string }>();
+  const [selectedSheetName, setSelectedSheetName] = useState<ProjectSheetName | null>(null);
+
+  const isArchived = project.status === 'archived';
+  const canLog = !isArchived && today >= project.startDate;
+  const openSheetName = linkedSheetName === 'log' && canLog ? 'log' : selectedSheetName;
+
+  function closeSheet(): void {
+    setSelectedSheetName(null);
+    if (linkedSheetName) navigation.setParams({ sheet: undefined });
+  }
+
+  function openScreen(subpath: ProjectSubpath): void {
+    router.navigate(getProjectPath(project.id, subpath));
+  }
+
+  return (
+    <Screen footer={<ProjectActions projectState={projectState} onOpenSheet={setSelectedSheetName} />}>
+      <ScreenHeader
+        title={project.title}
+        action={<IconButton icon="pencil" label="Edit" onPress={() => openScreen('edit')} />}
+      />
+      <ScreenScrollView>
+        <DonutCard projectState={projectState} />
+        <PhaseCard projectState={projectState} />
+        {canLog && <TodayCard progress={progress} />}
+        <ProjectStats projectState={projectState} />
+        <ButtonRow hasEqualWidths>
+          <Button
+            label="History"
+            icon="chartColumn"
+            variant="secondary"
+            size="compact"
+            onPress={() => openScreen('history')}
+          />
+          <Button
+            label="Snapshot"
+            icon="image"
+            variant="secondary"
+            size="compact"
+            onPress={() => openScreen('snapshot')}
+          />
+        </ButtonRow>
+      </ScreenScrollView>
+      <LogSheet target={openSheetName === 'log' ? { projectId: project.id } : null} onClose={closeSheet} />
+      <ExtendDeadlineSheet
+        projectState={projectState}
+        isOpen={openSheetName === 'extendDeadline'}
+        onClose={closeSheet}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { AppState } from 'react-native';
+
+import type { Services } from '@/services/services';
+
+import type { AppStore } from './app-store';
+
+/**
+ * Keeps `today` current: on foreground, and at the start of each minute, which covers the day boundary
+ * as well as clock and time zone changes. Returns the function that stops it.
+ */
+export function startDateRefresh(
+  store: AppStore,
+  { clock, logError }: Pick<Services, 'clock' | 'logError'>,
+): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleRefresh(): void {
+    clearTimeout(timer);
+    timer = setTimeout(refreshDate, (60 - clock.getLocalDateTime().second) * 1000);
+  }
+
+  function refreshDate(): void {
+    store.refreshToday().catch(logError);
+    scheduleRefresh();
+  }
+
+  const subscription = AppState.addEventListener('change', (status) => {
+    if (status === 'active') refreshDate();
+  });
+  scheduleRefresh();
+
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}
