@@ -14,7 +14,7 @@ import type { Progress } from './progress-types';
 import { buildTimeline, getTimelineDay } from './timeline';
 import { ValidationError } from './validation-error';
 
-const WARNING_PACE_MULTIPLE = 3;
+export const WARNING_PACE_MULTIPLE = 3;
 
 export interface CatchUpInput extends ProjectData {
   progress: Progress;
@@ -48,14 +48,15 @@ export function getMaxWindowDays(progress: Progress): number | null {
   return Math.min(MAX_CATCH_UP_DAYS, progress.writingDaysLeft);
 }
 
+/** Returns a message for the user if no option can be offered, and null otherwise. */
+export function getCatchUpError({ canCatchUp, deficit }: Progress): string | null {
+  if (canCatchUp) return null;
+  return deficit > 0 ? 'No writing days are left. Extend the deadline first.' : "You're already on plan.";
+}
+
 function assertOptionOffered(progress: Progress, windowDays: number | null): void {
-  if (!progress.canCatchUp) {
-    throw new ValidationError(
-      progress.deficit > 0
-        ? 'No writing days are left. Extend the deadline first.'
-        : "You're already on plan.",
-    );
-  }
+  const catchUpError = getCatchUpError(progress);
+  if (catchUpError) throw new ValidationError(catchUpError);
   if (windowDays === null) return;
   const maxWindowDays = getMaxWindowDays(progress);
   if (maxWindowDays === null) throw new ValidationError('Only "Spread it out" is available today.');

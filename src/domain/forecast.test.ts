@@ -1,6 +1,6 @@
 import { buildLog, buildProject } from '../../test/support/builders';
 import { buildDailyLogs, buildInput } from '../../test/support/progress-inputs';
-import { buildForecastSeries, calculateForecast, suggestDeadline } from './forecast';
+import { buildForecastSeries, calculateForecast, describeForecast, suggestDeadline } from './forecast';
 import { addDaysToDate } from './local-date';
 
 /** Builds an input on the morning after one log per day from the start date. */
@@ -116,5 +116,14 @@ describe('suggestDeadline', () => {
   it('is tomorrow for an overdue project that would finish today', () => {
     const logs = [...buildDailyLogs('2027-02-20', [20_000, 20_000]), buildLog('2027-02-22', 9_900)];
     expect(suggestDeadline(buildInput({ logs, today: '2027-02-23' }))).toBe('2027-02-24');
+  });
+});
+
+describe('describeForecast', () => {
+  it.each([
+    ['2027-03-03', "At your recent pace you'll finish on 3 March."],
+    ['2027-01-14', "At your recent pace you'll finish today."],
+  ])('describes a finish on %s', (finishDate, expectedText) => {
+    expect(describeForecast(finishDate, '2027-01-14')).toBe(expectedText);
   });
 });

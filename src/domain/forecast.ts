@@ -1,3 +1,4 @@
+import { formatLongDate } from './date-format';
 import { buildGoalContext, calculateTodayGoal } from './goals';
 import {
   addDaysToDate,
@@ -98,4 +99,9 @@ export function suggestDeadline(input: ProgressInput): LocalDate | null {
   if (!forecast?.missesDeadline) return null;
   const deadline = getLaterDate(forecast.finishDate, addDaysToDate(input.today, 1));
   return deadline <= getLatestDeadline(input.project.startDate) ? deadline : null;
+}
+
+export function describeForecast(finishDate: LocalDate, today: LocalDate): string {
+  const dateText = finishDate === today ? 'today' : `on ${formatLongDate(finishDate, today)}`;
+  return `At your recent pace you'll finish ${dateText}.`;
 }

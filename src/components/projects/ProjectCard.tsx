@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { CatchUpLine } from '@/components/catch-up/CatchUpBanner';
 import type { LogTarget } from '@/components/logs/LogSheet';
 import type { ProjectProps } from '@/components/shell/ProjectRoute';
 import { AppText } from '@/components/ui/AppText';
@@ -11,6 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Donut } from '@/components/ui/Donut';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { describeCatchUp } from '@/domain/catch-up-text';
 import { formatCount, formatNumber, formatPercent } from '@/domain/number-format';
 import { describePace, describeToday } from '@/domain/progress-text';
 import { getProjectPath } from '@/domain/route-paths';
@@ -32,6 +34,7 @@ function ProjectCard({ projectState, onLog }: ProjectProps & LogActionProps): Re
   const percent = formatPercent(progress.written, project.targetWords, 0);
   const pace = describePace(progress);
   const todayText = describeToday(progress, today);
+  const catchUp = describeCatchUp(projectState, today);
   const hasDaysLeft = project.status === 'active' && progress.writingDaysLeft > 0;
   const daysLeft = hasDaysLeft ? [`${formatCount(progress.writingDaysLeft, 'day')} left`] : [];
   const accessibilityLabel = [
@@ -39,6 +42,7 @@ function ProjectCard({ projectState, onLog }: ProjectProps & LogActionProps): Re
     percent,
     `${formatNumber(progress.written)} of ${formatCount(project.targetWords, 'word')}`,
     ...(isArchived ? ['Archived'] : [...daysLeft, pace.text, todayText.emphasis + todayText.detail]),
+    ...(catchUp ? [catchUp.text] : []),
   ].join(', ');
   const pressProps = { onPressIn, onPressOut, onPress: () => router.navigate(getProjectPath(project.id)) };
 
@@ -73,6 +77,7 @@ function ProjectCard({ projectState, onLog }: ProjectProps & LogActionProps): Re
                 <Badge {...pace} />
               </View>
             )}
+            {catchUp && <CatchUpLine description={catchUp} />}
           </View>
         </Pressable>
         {!isArchived && (

@@ -2,6 +2,8 @@ import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import type { NavigationProp } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 
+import { CatchUpBanner } from '@/components/catch-up/CatchUpBanner';
+import { CatchUpSheet } from '@/components/catch-up/CatchUpSheet';
 import { LogSheet } from '@/components/logs/LogSheet';
 import type { ProjectProps } from '@/components/shell/ProjectRoute';
 import { Button } from '@/components/ui/Button';
@@ -15,6 +17,7 @@ import { useToday } from '@/hooks/use-app';
 
 import { DonutCard } from './DonutCard';
 import { ExtendDeadlineSheet } from './ExtendDeadlineSheet';
+import { ForecastLine } from './ForecastLine';
 import { PhaseCard } from './PhaseCard';
 import { ProjectActions, type ProjectSheetName } from './ProjectActions';
 import { ProjectStats } from './ProjectStats';
@@ -48,9 +51,11 @@ export function ProjectDetailScreen({ projectState }: ProjectProps): ReactElemen
       />
       <ScreenScrollView>
         <DonutCard projectState={projectState} />
+        <CatchUpBanner projectState={projectState} onCatchUp={() => setSelectedSheetName('catchUp')} />
         <PhaseCard projectState={projectState} />
         {canLog && <TodayCard progress={progress} />}
         <ProjectStats projectState={projectState} />
+        {!isArchived && <ForecastLine projectState={projectState} />}
         <ButtonRow hasEqualWidths>
           <Button
             label="History"
@@ -69,6 +74,7 @@ export function ProjectDetailScreen({ projectState }: ProjectProps): ReactElemen
         </ButtonRow>
       </ScreenScrollView>
       <LogSheet target={openSheetName === 'log' ? { projectId: project.id } : null} onClose={closeSheet} />
+      <CatchUpSheet projectState={projectState} isOpen={openSheetName === 'catchUp'} onClose={closeSheet} />
       <ExtendDeadlineSheet
         projectState={projectState}
         isOpen={openSheetName === 'extendDeadline'}
