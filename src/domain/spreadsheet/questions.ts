@@ -1,0 +1,91 @@
+import { formatDate } from '../date-format';
+import type { LocalDate } from '../local-date';
+import { formatCount, formatNumber } from '../number-format';
+
+import type { AmbiguousHistory, DateOrder } from './history-types';
+import { formatExcerpt } from './text-cell';
+
+export interface ColumnSummary {
+  index: number;
+  heading: string;
+  /** The first filled cells below the header. */
+  sampleCells: string[];
+}
+
+const EXAMPLE_COUNT = 3;
+
+export function askForColumn(
+  missingOption: 'dateColumnIndex' | 'countColumnIndex',
+  columns: readonly ColumnSummary[],
+): AmbiguousHistory {
+  return {
+    status: 'ambiguous',
+    missingOption,
+    message: `Which column has ${missingOption === 'dateColumnIndex' ? 'the days you wrote' : 'your word counts'}?`,
+    choices: columns.map(({ index, heading, sampleCells }) => ({
+      label: formatExcerpt(heading) || `Column ${index + 1}`,
+      detail: sampleCells.slice(0, EXAMPLE_COUNT).map(formatExcerpt).join(' · '),
+      answer: { [missingOption]: index },
+    })),
+  };
+}
+
+export function askForProjectTitle(
+  recordsByTitle: ReadonlyMap<string, readonly unknown[]>,
+): AmbiguousHistory {
+  return {
+    status: 'ambiguous',
+    missingOption: 'projectTitle',
+    message: 'There are several projects here. Which one do you want to import?',
+    choices: [...recordsByTitle].map(([projectTitle, records]) => ({
+      label: projectTitle || 'No project name',
+      detail: formatCount(records.length, 'row'),
+      answer: { projectTitle },
+    })),
+  };
+}
+
+/** `dates` holds the reading of `exampleText` under each order. */
+export function askForDateOrder(
+  exampleText: string,
+  dates: Record<DateOrder, LocalDate | null>,
+): AmbiguousHistory {
+  const describeReading = (date: LocalDate | null): string =>
+    `${formatExcerpt(exampleText)} is ${date === null ? 'not a date' : formatDate(date, 'd MMMM yyyy')}`;
+  return {
+    status: 'ambiguous',
+    missingOption: 'dateOrder',
+    message: 'Which comes first in these dates, the day or the month?',
+    choices: [
+      { label: 'Day first', detail: describeReading(dates.dayFirst), answer: { dateOrder: 'dayFirst' } },
+      {
+        label: 'Month first',
+        detail: describeReading(dates.monthFirst),
+        answer: { dateOrder: 'monthFirst' },
+      },
+    ],
+  };
+}
+
+/** `counts` is in date order. */
+export function askForCountMode(counts: readonly number[]): AmbiguousHistory {
+  const examples = counts.slice(0, EXAMPLE_COUNT).map(formatNumber).join(' · ');
+  const sum = counts.reduce((total, count) => total + count, 0);
+  return {
+    status: 'ambiguous',
+    missingOption: 'countMode',
+    message: `What do the numbers count? They begin ${examples}.`,
+    choices: [
+      {
+        label: 'Words written that day',
+        detail: `${formatCount(sum, 'word')} in all`,
+        answer: { countMode: 'delta' },
+      },
+      {
+        label: 'The total so far',
+        detail: `${formatCount(counts[counts.length - 1] ?? 0, 'word')} in all`,
+        answer: { countMode: 'total' },
+      },
+    ],
+  };
+}
