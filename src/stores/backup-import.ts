@@ -1,6 +1,6 @@
 import type { Backup } from '@/domain/backup/backup-format';
 import { parseBackup } from '@/domain/backup/parse-backup';
-import type { PickedFile } from '@/services/files';
+import type { Files } from '@/services/files';
 
 import { selectStoredData } from './app-state';
 import type { AppStore } from './app-store';
@@ -12,8 +12,10 @@ import {
   type RecoveryServices,
 } from './recovery-copies';
 
-export async function readBackupFile(file: PickedFile): Promise<Backup> {
-  return parseBackup(await readTextFile(file));
+/** Opens the file picker and validates the file. Resolves to null on cancel. */
+export async function pickBackup(files: Files): Promise<Backup | null> {
+  const file = await files.pickFile();
+  return file && parseBackup(await readTextFile(file));
 }
 
 /**

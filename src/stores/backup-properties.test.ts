@@ -14,7 +14,7 @@ import { storedDataArbitrary } from '../../test/support/stored-data-arbitrary';
 import { selectStoredData } from './app-state';
 import { createAppStore } from './app-store';
 import { exportBackup } from './backup-export';
-import { importBackup, readBackupFile } from './backup-import';
+import { importBackup, pickBackup } from './backup-import';
 
 const SEED = 2027;
 const OLD_DATA = buildDemoData(BACKUP_V1_DATE);
@@ -49,7 +49,7 @@ async function createSqliteApp(data) {
     }),
     async importFile(content) {
       services.files.setNextPickedFile('backup.json', content);
-      await importBackup(store, services, await readBackupFile(await services.files.pickFile()));
+      await importBackup(store, services, await pickBackup(services.files));
     },
   };
 }

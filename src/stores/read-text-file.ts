@@ -1,7 +1,7 @@
 import { ValidationError } from '@/domain/validation-error';
 import type { PickedFile } from '@/services/files';
 
-const MAX_FILE_MEGABYTES = 50;
+export const MAX_FILE_MEGABYTES = 50;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 
 /**

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ImportBackupButton } from '@/components/backup/ImportBackupButton';
 import { LogSheet, type LogTarget } from '@/components/logs/LogSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -63,6 +64,7 @@ export function HomeScreen(): ReactElement {
             message="Set a word target and a deadline to see how many words to write each day."
           >
             <Button label="Create your first project" icon="plus" onPress={openNewProject} />
+            <ImportBackupButton />
           </MessageView>
         </ScreenScrollView>
       )}

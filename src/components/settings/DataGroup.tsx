@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { BackupRows } from '@/components/backup/BackupRows';
 import { ListGroup } from '@/components/ui/ListGroup';
 
 export function DataGroup(): ReactElement {
-  return <ListGroup title="Your data"></ListGroup>;
+  return (
+    <ListGroup title="Your data">
+      <BackupRows />
+    </ListGroup>
+  );
 }

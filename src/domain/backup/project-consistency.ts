@@ -1,7 +1,12 @@
 import type { CatchUpPlan, StoredData } from '../entities';
 import { getWrittenRangeError } from '../project-invariants';
-import { sumWrittenByProject } from './backup-summary';
 import { createRecordError, formatRecordName } from './record-error';
+
+function sumWrittenByProject({ projects, logs }: StoredData): Map<string, number> {
+  const totals = new Map(projects.map((project) => [project.id, project.startingWords]));
+  for (const { projectId, delta } of logs) totals.set(projectId, (totals.get(projectId) ?? 0) + delta);
+  return totals;
+}
 
 function hasConcurrentPlans(plans: readonly CatchUpPlan[]): boolean {
   if (plans.filter((plan) => plan.active).length > 1) return true;
