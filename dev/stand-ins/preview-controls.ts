@@ -1,6 +1,6 @@
 import type { StoredData } from '@/domain/entities';
 import type { LocalDate } from '@/domain/local-date';
-import type { ScheduledReminder } from '@/services/reminders';
+import type { ScheduledReminder } from '@/domain/reminders';
 
 export type PreviewPermission = 'photos' | 'notifications';
 

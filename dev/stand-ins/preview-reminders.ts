@@ -1,4 +1,5 @@
-import type { Reminders, ScheduledReminder } from '@/services/reminders';
+import type { ScheduledReminder } from '@/domain/reminders';
+import type { NotificationPermission, Reminders } from '@/services/reminders';
 
 import { readPreviewSettings } from './preview-settings';
 
@@ -10,14 +11,15 @@ export interface PreviewReminders extends Reminders {
 /** Records the schedule and delivers no notification. */
 export function createPreviewReminders(): PreviewReminders {
   const listeners = new Set<(path: string) => void>();
-  const hasPermission = async (): Promise<boolean> => !readPreviewSettings().deniedPermissions.notifications;
+  const getPermission = async (): Promise<NotificationPermission> =>
+    readPreviewSettings().deniedPermissions.notifications ? 'denied' : 'granted';
   let scheduledReminders: readonly ScheduledReminder[] = [];
 
   return {
     getScheduledReminders: () => scheduledReminders,
     simulateTap: (path) => listeners.forEach((listener) => listener(path)),
-    hasPermission,
-    requestPermission: hasPermission,
+    getPermission,
+    requestPermission: getPermission,
     async replaceAll(reminders) {
       scheduledReminders = reminders;
     },

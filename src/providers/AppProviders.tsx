@@ -6,6 +6,7 @@ import { createAppStore } from '@/stores/app-store';
 import { startDateRefresh } from '@/stores/date-refresh';
 import { createFlagsStore } from '@/stores/flags-store';
 import { createOverlayStore } from '@/stores/overlay-store';
+import { startReminderSync } from '@/stores/reminder-sync';
 import { startWidgetSync } from '@/stores/widget-sync';
 
 import { AppContext, type AppContextValue } from './app-context';
@@ -26,6 +27,7 @@ export function AppProviders({
   useEffect(() => void appStore.load(), [appStore]);
   useEffect(() => startDateRefresh(appStore, services), [appStore, services]);
   useEffect(() => startWidgetSync(appStore, services), [appStore, services]);
+  useEffect(() => startReminderSync(appStore, services), [appStore, services]);
 
   return (
     <AppContext value={contextValue}>

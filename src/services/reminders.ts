@@ -1,21 +1,13 @@
-import type { LocalDate } from '@/domain/local-date';
+import type { ScheduledReminder } from '@/domain/reminders';
 
-export interface ScheduledReminder {
-  /** The wall-clock date and time of delivery. */
-  date: LocalDate;
-  hour: number;
-  minute: number;
-  title: string;
-  body: string;
-  /** The route that a tap opens. */
-  path: string;
-}
+/** `requestable`: the system can still prompt. `denied`: only the system settings can grant it. */
+export type NotificationPermission = 'granted' | 'requestable' | 'denied';
 
 /** Local notifications only. */
 export interface Reminders {
-  hasPermission(): Promise<boolean>;
-  /** Prompts if the system still allows it. Resolves to whether permission is granted. */
-  requestPermission(): Promise<boolean>;
+  getPermission(): Promise<NotificationPermission>;
+  /** Prompts if the permission is `requestable`. Resolves to the permission afterwards. */
+  requestPermission(): Promise<NotificationPermission>;
   /** Cancels every pending reminder and schedules `reminders`. */
   replaceAll(reminders: readonly ScheduledReminder[]): Promise<void>;
   /** Calls `listener` once for each tap, including the tap that launched the app. Returns the unsubscribe function. */

@@ -1,12 +1,14 @@
-import type { Reminders, ScheduledReminder } from '@/services/reminders';
+import type { ScheduledReminder } from '@/domain/reminders';
+import type { NotificationPermission, Reminders } from '@/services/reminders';
 
 import { createFailureInjector, type FailureInjector } from './failure-injector';
 
-type ReminderOperation = 'hasPermission' | 'requestPermission' | 'replaceAll';
+type ReminderOperation = 'getPermission' | 'requestPermission' | 'replaceAll';
 
 export interface FakeReminders extends Reminders {
-  /** A request changes `undetermined` to `granted`. */
-  permission: 'undetermined' | 'granted' | 'denied';
+  permission: NotificationPermission;
+  /** The permission after a request while it is `requestable`. */
+  promptResult: NotificationPermission;
   permissionRequestCount: number;
   scheduledReminders: readonly ScheduledReminder[];
   /** A tap before the first subscription is delivered on subscription, as on a cold start. */
@@ -20,7 +22,8 @@ export function createFakeReminders(): FakeReminders {
   let pendingPath: string | null = null;
 
   const reminders: FakeReminders = {
-    permission: 'undetermined',
+    permission: 'requestable',
+    promptResult: 'granted',
     permissionRequestCount: 0,
     scheduledReminders: [],
     failNext,
@@ -28,15 +31,15 @@ export function createFakeReminders(): FakeReminders {
       pendingPath = listeners.size === 0 ? path : null;
       for (const listener of listeners) listener(path);
     },
-    async hasPermission() {
-      throwIfInjected('hasPermission');
-      return reminders.permission === 'granted';
+    async getPermission() {
+      throwIfInjected('getPermission');
+      return reminders.permission;
     },
     async requestPermission() {
       throwIfInjected('requestPermission');
       reminders.permissionRequestCount += 1;
-      if (reminders.permission === 'undetermined') reminders.permission = 'granted';
-      return reminders.permission === 'granted';
+      if (reminders.permission === 'requestable') reminders.permission = reminders.promptResult;
+      return reminders.permission;
     },
     async replaceAll(scheduledReminders) {
       throwIfInjected('replaceAll');

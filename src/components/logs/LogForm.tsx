@@ -27,6 +27,7 @@ import { getPreferredLogMode, setPreferredLogMode } from '@/stores/flags-store';
 import { SPACING } from '@/theme';
 
 import { AmountInput } from './AmountInput';
+import { DayEndNotice } from './DayEndNotice';
 import { LogDateChips } from './LogDateChips';
 import { LogOutcome } from './LogOutcome';
 import { useLogActions } from './use-log-actions';
@@ -135,6 +136,7 @@ export function LogForm({ projectState, editedLog, initialDate, onClose }: LogFo
           minDate={project.startDate}
           onChange={(date) => updateDraft({ date })}
         />
+        <DayEndNotice />
         <ErrorText message={getFieldError('date')} />
         <TextField
           label="Note"

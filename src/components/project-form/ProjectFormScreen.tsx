@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { TimeOffField } from '@/components/time-off/TimeOffField';
 import { Button } from '@/components/ui/Button';
 import { DiscardDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorText } from '@/components/ui/ErrorText';
@@ -92,6 +93,7 @@ export function ProjectFormScreen({ projectState }: { projectState?: ProjectStat
         <WordFields {...sectionProps} />
         <SpanFields {...sectionProps} />
         <WeekdayField {...sectionProps} />
+        <TimeOffField {...sectionProps} errors={errors} />
         <DailyGoalPreview fields={fields} storedState={storedState} />
         {storedState && (
           <ProjectLifecycleButtons projectState={storedState} onDeleted={leaveGuard.allowLeave} />

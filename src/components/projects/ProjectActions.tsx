@@ -7,7 +7,7 @@ import { useAppStore, useToday } from '@/hooks/use-app';
 import { useSubmit } from '@/hooks/use-submit';
 import { restoreProject } from '@/stores/project-actions';
 
-export type ProjectSheetName = 'log' | 'catchUp' | 'extendDeadline';
+export type ProjectSheetName = 'log' | 'catchUp' | 'extendDeadline' | 'timeOff';
 
 interface ProjectActionsProps extends ProjectProps {
   onOpenSheet: (sheetName: ProjectSheetName) => void;

@@ -6,6 +6,7 @@ import { CatchUpBanner } from '@/components/catch-up/CatchUpBanner';
 import { CatchUpSheet } from '@/components/catch-up/CatchUpSheet';
 import { LogSheet } from '@/components/logs/LogSheet';
 import type { ProjectProps } from '@/components/shell/ProjectRoute';
+import { TimeOffSheet } from '@/components/time-off/TimeOffSheet';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconButton } from '@/components/ui/IconButton';
@@ -72,6 +73,15 @@ export function ProjectDetailScreen({ projectState }: ProjectProps): ReactElemen
             onPress={() => openScreen('snapshot')}
           />
         </ButtonRow>
+        {project.status === 'active' && progress.writingDaysLeft > 0 && (
+          <Button
+            label="Take time off"
+            icon="calendarOff"
+            variant="quiet"
+            size="compact"
+            onPress={() => setSelectedSheetName('timeOff')}
+          />
+        )}
       </ScreenScrollView>
       <LogSheet target={openSheetName === 'log' ? { projectId: project.id } : null} onClose={closeSheet} />
       <CatchUpSheet projectState={projectState} isOpen={openSheetName === 'catchUp'} onClose={closeSheet} />
@@ -80,6 +90,7 @@ export function ProjectDetailScreen({ projectState }: ProjectProps): ReactElemen
         isOpen={openSheetName === 'extendDeadline'}
         onClose={closeSheet}
       />
+      <TimeOffSheet projectState={projectState} isOpen={openSheetName === 'timeOff'} onClose={closeSheet} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { formatClockTime, formatWeekdayName } from '@/domain/date-format';
 import { MAX_CATCH_UP_DAYS, MAX_DAY_END_HOUR, MIN_CATCH_UP_DAYS } from '@/domain/limits';
@@ -46,6 +47,7 @@ export function PlanningGroup(): ReactElement {
         description="Words you log after midnight and before this hour count for the day before. Saved logs keep their dates."
         options={DAY_END_OPTIONS}
       />
+      <ReminderRow />
     </ListGroup>
   );
 }

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { useEffect, type ReactElement } from 'react';
 
+import { ReminderTapHandler } from '@/components/reminders/ReminderTapHandler';
 import { ConfettiOverlay } from '@/components/ui/Confetti';
 import { ToastOverlay } from '@/components/ui/Toast';
 import { useAppState, useServices } from '@/hooks/use-app';
@@ -29,6 +30,7 @@ export function RootLayout(): ReactElement | null {
       <BottomSheetModalProvider>
         <ScreenStack />
       </BottomSheetModalProvider>
+      <ReminderTapHandler />
       <ToastOverlay />
       <ConfettiOverlay />
     </>

@@ -4,12 +4,14 @@ import { Platform } from 'react-native';
 import { createDeviceReminders } from './reminders';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -39,6 +41,8 @@ beforeEach(() => {
   );
   Notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () => (pendingRequests = []));
   Notifications.getLastNotificationResponse.mockReturnValue(null);
+  Notifications.getNotificationChannelAsync.mockResolvedValue(null);
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
 });
 
 it('schedules future reminders at their local time and skips past ones', async () => {
@@ -64,10 +68,28 @@ it('creates the channel before the permission prompt, on Android only', async ()
   let channelCountAtPrompt;
   Notifications.requestPermissionsAsync.mockImplementation(async () => {
     channelCountAtPrompt = Notifications.setNotificationChannelAsync.mock.calls.length;
-    return { granted: false };
   });
-  expect(await createDeviceReminders().requestPermission()).toBe(false);
+  expect(await createDeviceReminders().requestPermission()).toBe('denied');
   expect(channelCountAtPrompt).toBe(Platform.select({ android: 1, ios: 0 }));
+});
+
+it.each([
+  ['granted', { granted: true, canAskAgain: true }],
+  ['requestable', { granted: false, canAskAgain: true }],
+  ['denied', { granted: false, canAskAgain: false }],
+])('reports the permission as %s', async (expectedPermission, response) => {
+  Notifications.getPermissionsAsync.mockResolvedValue(response);
+  expect(await createDeviceReminders().getPermission()).toBe(expectedPermission);
+});
+
+it('reports a blocked channel as denied, on Android only', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true, canAskAgain: true });
+  Notifications.getNotificationChannelAsync.mockResolvedValue({
+    importance: Notifications.AndroidImportance.NONE,
+  });
+  expect(await createDeviceReminders().getPermission()).toBe(
+    Platform.select({ android: 'denied', ios: 'granted' }),
+  );
 });
 
 it('delivers the launch tap once, and each later tap', () => {

@@ -2,9 +2,10 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import type { ScheduledReminder } from '@/domain/reminders';
 import { createTaskQueue } from '@/storage/task-queue';
 
-import type { Reminders, ScheduledReminder } from '../reminders';
+import type { NotificationPermission, Reminders } from '../reminders';
 import { toEpochMilliseconds } from './clock';
 
 const CHANNEL_ID = 'daily-reminder';
@@ -26,6 +27,19 @@ async function createAndroidChannel(): Promise<void> {
     name: 'Daily reminder',
     importance: Notifications.AndroidImportance.DEFAULT,
   });
+}
+
+/** Android can block the channel while the app keeps its permission. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function getPermission(): Promise<NotificationPermission> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return (await isChannelBlocked()) ? 'denied' : 'granted';
+  return canAskAgain ? 'requestable' : 'denied';
 }
 
 async function scheduleReminder({ date, hour, minute, title, body, path }: ScheduledReminder): Promise<void> {
@@ -54,14 +68,14 @@ export function createDeviceReminders(): Reminders {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
 
   return {
-    hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+    getPermission,
     async requestPermission() {
       // Android 13 shows the prompt only after a channel exists.
       await createAndroidChannel();
-      const response = await Notifications.requestPermissionsAsync({
+      await Notifications.requestPermissionsAsync({
         ios: { allowAlert: true, allowSound: true },
       });
-      return response.granted;
+      return getPermission();
     },
     replaceAll: (reminders) => enqueueTask(() => replaceReminders(reminders)),
     subscribeToTaps(listener) {
