@@ -35,6 +35,7 @@ import PenLineIcon from 'lucide-react-native/icons/pen-line';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import PipetteIcon from 'lucide-react-native/icons/pipette';
 import PlusIcon from 'lucide-react-native/icons/plus';
+import ScissorsIcon from 'lucide-react-native/icons/scissors';
 import SearchXIcon from 'lucide-react-native/icons/search-x';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import ShareIcon from 'lucide-react-native/icons/share';
@@ -88,6 +89,7 @@ const ICONS = {
   pencil: PencilIcon,
   pipette: PipetteIcon,
   plus: PlusIcon,
+  scissors: ScissorsIcon,
   searchX: SearchXIcon,
   settings: SettingsIcon,
   share: ShareIcon,
