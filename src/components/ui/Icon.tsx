@@ -28,6 +28,7 @@ import HistoryIcon from 'lucide-react-native/icons/history';
 import ImageIcon from 'lucide-react-native/icons/image';
 import InfoIcon from 'lucide-react-native/icons/info';
 import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
+import Maximize2Icon from 'lucide-react-native/icons/maximize-2';
 import MinusIcon from 'lucide-react-native/icons/minus';
 import MoonIcon from 'lucide-react-native/icons/moon';
 import PartyPopperIcon from 'lucide-react-native/icons/party-popper';
@@ -82,6 +83,7 @@ const ICONS = {
   image: ImageIcon,
   info: InfoIcon,
   layoutGrid: LayoutGridIcon,
+  maximize: Maximize2Icon,
   minus: MinusIcon,
   moon: MoonIcon,
   partyPopper: PartyPopperIcon,
