@@ -211,7 +211,7 @@ it.each<[PlanInput, RegExp]>([
   expect(buildPlan(input).errorMessage).toMatch(message);
 });
 
-it('adds nothing on a second import unless flagged days are included again', () => {
+it('adds nothing on a second import with the same choices', () => {
   const buildDaysArbitrary = (minDay: number) =>
     fc.array(fc.tuple(fc.integer({ min: minDay, max: 9 }), fc.constantFrom(-100, 100, 200, 300)), {
       maxLength: 6,
@@ -235,7 +235,7 @@ it('adds nothing on a second import unless flagged days are included again', () 
         ...input,
         logs: [...input.logs, ...included],
         project: { startingWords, startDate },
-        choices: { ...input.choices, includesSameDayRows: false },
+        choices: input.choices,
       });
       expect(secondPlan.included).toEqual([]);
     }),

@@ -64,26 +64,17 @@ export function classifyRows(
     note,
     status: 'new',
   }));
-  const unmatchedLogs = indexLogs(logs);
-  const markDuplicate = (row: ClassifiedRow): void => {
-    if (row.delta === 0 || consumeLog(unmatchedLogs, row.date, row.delta)) row.status = 'duplicate';
-  };
-
-  const firstTotalRow = history.countMode === 'total' ? rows[0] : undefined;
-  if (firstTotalRow) {
+  const [firstRow] = rows;
+  if (firstRow && history.countMode === 'total') {
     subtractEarlierLogs(rows, logs);
-    rows.slice(1).forEach(markDuplicate);
-    // An earlier import stored the first total with or without `startingWords`, depending on its answer.
-    const { date, delta } = firstTotalRow;
-    const storedDelta = [delta - project.startingWords, delta].find((value) =>
-      unmatchedLogs.get(date)?.has(value),
-    );
-    firstTotalRow.delta = storedDelta ?? (isPartOfStartingWords ? delta : delta - project.startingWords);
-    markDuplicate(firstTotalRow);
-  } else {
-    rows.forEach(markDuplicate);
+    // Words that are part of `startingWords` are taken out of that figure instead.
+    if (!isPartOfStartingWords) firstRow.delta -= project.startingWords;
   }
 
+  const unmatchedLogs = indexLogs(logs);
+  for (const row of rows) {
+    if (row.delta === 0 || consumeLog(unmatchedLogs, row.date, row.delta)) row.status = 'duplicate';
+  }
   for (const row of rows) {
     if (row.status === 'duplicate') continue;
     if (row.date < project.startDate) row.status = 'beforeStart';
