@@ -5,6 +5,7 @@ import { addDaysToDate } from '@/domain/local-date';
 
 import { buildSampleProject, combineProjects } from '../../dev/sample-data/builders';
 import { buildExtremeData } from '../../dev/sample-data/extreme-data';
+import { waitForStableScreen } from '../support/open-app';
 import type { Scenario } from '../support/scenarios';
 
 const PROJECT_ID = 'north-river';
@@ -56,6 +57,7 @@ export const scenarios: Scenario[] = [
     path,
     steps: async (page) => {
       await openSheet(page);
+      await waitForStableScreen(page);
       await page.getByRole('radio', { name: /Spread it out/ }).click();
     },
   },

@@ -46,6 +46,7 @@ export function CatchUpForm({ projectState, today, onClose }: CatchUpFormProps):
   const windowPreview = maxWindowDays === null ? null : previewOption(windowDays);
   const isSpreadSelected = isSpreadRequested || windowPreview === null;
   const selectedPreview = isSpreadSelected ? spreadPreview : windowPreview;
+  const notes = listCatchUpNotes(progress);
 
   const { submit, errorMessage } = useSubmit(
     async () => {
@@ -86,7 +87,7 @@ export function CatchUpForm({ projectState, today, onClose }: CatchUpFormProps):
       <View role="radiogroup" aria-label="Catch-up plan" style={styles.options}>
         <OptionCard
           title="Spread it out"
-          description={`Over the ${formatCount(progress.writingDaysLeft, 'writing day')} left`}
+          description={`Over ${formatCount(progress.writingDaysLeft, 'writing day')}`}
           goal={spreadPreview.goal}
           isSelected={isSpreadSelected}
           onSelect={() => setIsSpreadRequested(true)}
@@ -102,11 +103,11 @@ export function CatchUpForm({ projectState, today, onClose }: CatchUpFormProps):
           />
         )}
       </View>
-      {listCatchUpNotes(progress).map((note) => (
-        <AppText key={note} variant="secondary" color="textMuted">
-          {note}
+      {notes.length > 0 && (
+        <AppText variant="secondary" color="textMuted">
+          {notes.join(' ')}
         </AppText>
-      ))}
+      )}
     </SheetContent>
   );
 }

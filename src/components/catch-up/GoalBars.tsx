@@ -36,8 +36,14 @@ export function GoalBars({ goals, highlightedCount, isSelected }: GoalBarsProps)
 }
 
 const useStyles = createStylesHook((colors) => ({
-  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, height: CHART_HEIGHT },
-  bar: { flex: 1, minHeight: 3, borderRadius: 3 },
+  chart: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: 3,
+    height: CHART_HEIGHT,
+  },
+  bar: { flex: 1, maxWidth: 24, minHeight: 3, borderRadius: 3 },
   selectedBar: { backgroundColor: colors.accentGraphic },
   unselectedBar: { backgroundColor: colors.borderStrong },
   baseBar: { backgroundColor: colors.borderStrong, opacity: 0.3 },

@@ -11,7 +11,7 @@ import type { LocalDate } from '@/domain/local-date';
 import { getProjectPath } from '@/domain/route-paths';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
-const TITLE = `That's over ${WARNING_PACE_MULTIPLE} times your original pace`;
+const TITLE = `Over ${WARNING_PACE_MULTIPLE} times your original pace`;
 
 interface PaceWarningProps extends ProjectProps {
   today: LocalDate;

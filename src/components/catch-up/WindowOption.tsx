@@ -31,6 +31,8 @@ export function WindowOption({
   onSelect,
 }: WindowOptionProps): ReactElement {
   const goalAfter = preview.goalAfter === null ? '' : `, then ${formatNumber(preview.goalAfter)}`;
+  // No-break spaces keep the date on one line.
+  const backOnPlanDate = formatWeekdayDate(preview.backOnPlanDate, today).replace(/ /g, '\u00A0');
   return (
     <OptionCard
       title={`Catch up in ${formatCount(windowDays, 'day')}`}
@@ -53,7 +55,7 @@ export function WindowOption({
             {formatCount(windowDays, 'writing day')}
           </AppText>
           <AppText variant="secondary" color="textMuted" isCentered>
-            {`Back on plan by ${formatWeekdayDate(preview.backOnPlanDate, today)}`}
+            {`Back on plan by ${backOnPlanDate}`}
           </AppText>
         </Stepper>
       </View>
