@@ -1,0 +1,124 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { SectionHeading } from '@/components/ui/ListGroup';
+import { MonthGrid } from '@/components/ui/MonthGrid';
+import { describeDay } from '@/domain/calendar-day';
+import { formatShortDate, formatWeekdayDate } from '@/domain/date-format';
+import type { DailyHistoryEntry } from '@/domain/history';
+import { clampDate, getLaterDate, toEpochDay, type LocalDate } from '@/domain/local-date';
+import { useToday } from '@/hooks/use-app';
+import { SCREEN_GUTTER, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
+
+import { CalendarDay, CalendarLegend } from './CalendarDay';
+import type { HistoryViewProps } from './history-view-props';
+import { LogList } from './LogList';
+import { WritingStats } from './WritingStats';
+
+const CARD_PADDING = SPACING.xs;
+/** Seven touch targets, with the card's padding and border. */
+const MIN_CARD_WIDTH = 7 * TOUCH_TARGET_SIZE + 2 * (CARD_PADDING + 1);
+
+interface CalendarViewProps extends HistoryViewProps {
+  /** Undefined when the project accepts no new logs. */
+  onAddLog: ((date: LocalDate) => void) | undefined;
+}
+
+/** A month of shaded days, the logs of the selected day, and the project's statistics. */
+export function CalendarView(props: CalendarViewProps): ReactElement {
+  const { projectState, dailyHistory, logRows, onEditLog, onAddLog } = props;
+  const { startDate, deadline } = projectState.project;
+  const today = useToday();
+  const cardMargin = Math.min(0, (useWindowDimensions().width - MIN_CARD_WIDTH) / 2 - SCREEN_GUTTER);
+  const historyEndDate = dailyHistory.at(-1)?.date ?? deadline;
+  const [month, setMonth] = useState(clampDate(today, startDate, historyEndDate));
+  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
+  const selectedRows = useMemo(
+    () => logRows.filter(({ log }) => log.date === selectedDate),
+    [logRows, selectedDate],
+  );
+
+  const getDay = (date: LocalDate): DailyHistoryEntry | undefined =>
+    dailyHistory[toEpochDay(date) - toEpochDay(startDate)];
+  const hasLogs = (date: LocalDate): boolean => (getDay(date)?.logCount ?? 0) > 0;
+  const canAddLog = (date: LocalDate): boolean =>
+    onAddLog !== undefined && date >= startDate && date <= today;
+
+  function selectDate(date: LocalDate): void {
+    setSelectedDate(date === selectedDate && hasLogs(date) ? null : date);
+    if (!hasLogs(date)) onAddLog?.(date);
+  }
+
+  function selectMonth(monthStartDate: LocalDate): void {
+    setMonth(monthStartDate);
+    setSelectedDate(null);
+  }
+
+  const header = (
+    <>
+      <Card style={[styles.card, { marginHorizontal: cardMargin }]}>
+        <MonthGrid
+          month={month}
+          minDate={startDate}
+          maxDate={getLaterDate(historyEndDate, today)}
+          hidesEmptyWeeks
+          onMonthChange={selectMonth}
+          renderDay={(date) => (
+            <CalendarDay
+              date={date}
+              day={getDay(date)}
+              isSelected={date === selectedDate}
+              isDisabled={!hasLogs(date) && !canAddLog(date)}
+              onSelect={selectDate}
+            />
+          )}
+        />
+        <View style={styles.legend}>
+          <CalendarLegend />
+        </View>
+      </Card>
+      {selectedDate !== null && (
+        <View aria-live="polite" style={[styles.heading, selectedRows.length > 0 && styles.rowsHeading]}>
+          <SectionHeading title={formatWeekdayDate(selectedDate, today)} />
+          <AppText variant="caption" color="textMuted">
+            {describeDay(getDay(selectedDate), today)}
+          </AppText>
+        </View>
+      )}
+    </>
+  );
+  const footer = (
+    <>
+      {selectedDate !== null && canAddLog(selectedDate) && (
+        <Button
+          label={`Add a log for ${formatShortDate(selectedDate, today)}`}
+          icon="plus"
+          variant="tinted"
+          size="compact"
+          onPress={() => onAddLog?.(selectedDate)}
+        />
+      )}
+      <View style={styles.heading}>
+        <SectionHeading title="Whole project" />
+      </View>
+      <WritingStats projectState={projectState} dailyHistory={dailyHistory} />
+    </>
+  );
+  return <LogList items={selectedRows} header={header} footer={footer} onEdit={onEditLog} />;
+}
+
+const styles = StyleSheet.create({
+  card: { padding: CARD_PADDING },
+  legend: { padding: SPACING.md },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingTop: SPACING.sm,
+  },
+  rowsHeading: { paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,66 @@
+import type { Bucket } from './buckets';
+import { getDayX, getValueY, roundCoordinate, type ChartFrame } from './scale';
+
+const BAR_WIDTH_RATIO = 0.68;
+const MAX_BAR_WIDTH = 24;
+const MAX_CORNER_RADIUS = 4;
+/** Keeps a small log, or logs that sum to 0, visible. */
+const MIN_BAR_HEIGHT = 1.5;
+
+/** SVG path strings. One path holds all bars of a kind, so the node count does not depend on the range. */
+export interface BarPaths {
+  /** Bars that meet their goal or have none. */
+  metBars: string;
+  belowGoalBars: string;
+  cutBars: string;
+  goalLine: string;
+  dayOffBands: string;
+}
+
+export function getBucketEdges(bucket: Bucket, frame: ChartFrame): { left: number; right: number } {
+  return { left: getDayX(frame, bucket.dayIndex), right: getDayX(frame, bucket.dayIndex + bucket.dayCount) };
+}
+
+/** Returns a bar from the zero line with two rounded corners at its far end. */
+function buildBarPath(bucket: Bucket, frame: ChartFrame): string {
+  const { left, right } = getBucketEdges(bucket, frame);
+  const zeroY = getValueY(frame, 0);
+  const width = Math.min(MAX_BAR_WIDTH, (right - left) * BAR_WIDTH_RATIO);
+  const height = Math.max(MIN_BAR_HEIGHT, Math.abs(getValueY(frame, bucket.netWords) - zeroY));
+  const radius = roundCoordinate(Math.min(MAX_CORNER_RADIUS, width / 2, height));
+  const directionY = bucket.netWords < 0 ? 1 : -1;
+  const radiusY = radius * directionY;
+  return (
+    `M${roundCoordinate((left + right - width) / 2)} ${zeroY}v${roundCoordinate((height - radius) * directionY)}` +
+    `q0 ${radiusY} ${radius} ${radiusY}h${roundCoordinate(width - 2 * radius)}` +
+    `q${radius} 0 ${radius} ${-radiusY}V${zeroY}Z`
+  );
+}
+
+/** Returns a step line with a gap at each bucket that has no goal. */
+function buildGoalLine(buckets: readonly Bucket[], frame: ChartFrame): string {
+  return buckets
+    .map((bucket, index) => {
+      if (bucket.goalWords === null) return '';
+      const { left, right } = getBucketEdges(bucket, frame);
+      const y = getValueY(frame, bucket.goalWords);
+      const hasPreviousGoal = (buckets[index - 1]?.goalWords ?? null) !== null;
+      return `${hasPreviousGoal ? `V${y}` : `M${left} ${y}`}H${right}`;
+    })
+    .join('');
+}
+
+export function buildBarPaths(buckets: readonly Bucket[], frame: ChartFrame): BarPaths {
+  const paths = { metBars: '', belowGoalBars: '', cutBars: '', dayOffBands: '' };
+  for (const bucket of buckets) {
+    if (bucket.writingDayCount === 0) {
+      const { left, right } = getBucketEdges(bucket, frame);
+      paths.dayOffBands += `M${left} 0H${right}V${frame.height}H${left}Z`;
+    }
+    if (bucket.logCount === 0) continue;
+    if (bucket.netWords < 0) paths.cutBars += buildBarPath(bucket, frame);
+    else if (bucket.netWords < (bucket.goalWords ?? 0)) paths.belowGoalBars += buildBarPath(bucket, frame);
+    else paths.metBars += buildBarPath(bucket, frame);
+  }
+  return { ...paths, goalLine: buildGoalLine(buckets, frame) };
+}
