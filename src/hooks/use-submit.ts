@@ -4,7 +4,7 @@ import { ValidationError } from '@/domain/validation-error';
 
 import { useServices, useShowToast } from './use-app';
 
-const SAVE_FAILURE_MESSAGE = "Couldn't save, try again";
+export const SAVE_FAILURE_MESSAGE = "Couldn't save, try again";
 
 export interface SubmitOptions {
   /** Ignores calls after the first success: a closing sheet or screen still receives taps while it animates. */

@@ -62,6 +62,7 @@ export function WordFields({ values, errors, onChange }: FormSectionProps): Reac
         {TARGET_PRESETS.map((preset) => (
           <Chip
             key={preset}
+            fillsRow
             label={formatNumber(preset)}
             isSelected={preset === targetWords}
             onPress={() => onChange({ targetWordsText: String(preset) })}

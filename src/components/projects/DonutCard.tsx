@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ProjectProps } from '@/components/shell/ProjectRoute';
 import { AppText } from '@/components/ui/AppText';
@@ -10,17 +10,21 @@ import { describePace } from '@/domain/progress-text';
 import { createStylesHook, fitFontSize, RADII, SPACING, ThemeContext, THEMES } from '@/theme';
 
 const DONUT_SIZE = 220;
-const LABEL_WIDTH = 136;
+/** Keeps today's goal in view on a short screen. */
+const SHORT_SCREEN_DONUT_SIZE = 192;
+const SHORT_SCREEN_HEIGHT = 700;
 
 /** The large donut, on a card that uses the dark tokens in both themes. */
 export function DonutCard({ projectState: { project, progress } }: ProjectProps): ReactElement {
   const styles = useStyles();
+  const donutSize = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? SHORT_SCREEN_DONUT_SIZE : DONUT_SIZE;
+  const labelWidth = donutSize * 0.6;
   const percent = formatPercent(progress.written, project.targetWords);
   const written = formatNumber(progress.written);
   const target = ` / ${formatNumber(project.targetWords)}`;
   const planned = `Planned ${formatNumber(progress.plannedByToday)}`;
   const pace = describePace(progress);
-  const countStyle = { fontSize: fitFontSize(written + target, LABEL_WIDTH + 16, 13) };
+  const countStyle = { fontSize: fitFontSize(written + target, labelWidth + 16, 13) };
 
   return (
     <View
@@ -31,7 +35,7 @@ export function DonutCard({ projectState: { project, progress } }: ProjectProps)
     >
       <ThemeContext value={THEMES.dark}>
         <Donut
-          size={DONUT_SIZE}
+          size={donutSize}
           strokeWidth={18}
           writtenFraction={progress.written / project.targetWords}
           plannedFraction={progress.plannedByToday / project.targetWords}
@@ -41,7 +45,7 @@ export function DonutCard({ projectState: { project, progress } }: ProjectProps)
             variant="screenTitle"
             allowFontScaling={false}
             isTabular
-            style={{ fontSize: fitFontSize(percent, LABEL_WIDTH, 38), lineHeight: 46 }}
+            style={{ fontSize: fitFontSize(percent, labelWidth, donutSize * 0.175), lineHeight: 46 }}
           >
             {percent}
           </AppText>

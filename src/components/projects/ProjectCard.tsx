@@ -24,6 +24,10 @@ interface LogActionProps {
   onLog: (target: LogTarget) => void;
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 function ProjectCard({ projectState, onLog }: ProjectProps & LogActionProps): ReactElement {
   const styles = useStyles();
   const today = useToday();
@@ -70,7 +74,7 @@ function ProjectCard({ projectState, onLog }: ProjectProps & LogActionProps): Re
             </AppText>
             <AppText variant="secondary" color="textMuted">
               <AppText variant="secondaryStrong">{formatNumber(progress.written)}</AppText>
-              {[` / ${formatNumber(project.targetWords)}`, ...daysLeft].join(' · ')}
+              {[` / ${formatNumber(project.targetWords)}`, ...daysLeft.map(preventLineBreaks)].join(' · ')}
             </AppText>
             {!isArchived && (
               <View style={styles.pace}>

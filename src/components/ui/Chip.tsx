@@ -13,6 +13,8 @@ interface ChipProps {
   onPress: () => void;
   role?: 'radio' | 'checkbox';
   icon?: IconName;
+  /** Shares the width of the row with the other chips. */
+  fillsRow?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -22,6 +24,7 @@ export function Chip({
   onPress,
   role = 'radio',
   icon,
+  fillsRow = false,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -33,9 +36,9 @@ export function Chip({
       aria-checked={isSelected}
       haptic="selection"
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, fillsRow && styles.fillingTarget]}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, fillsRow && styles.fillingChip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={15} color={color} />}
         <AppText variant="secondaryStrong" color={color} style={styles.label}>
           {label}
@@ -77,6 +80,8 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  fillingTarget: { flexGrow: 1 },
+  fillingChip: { paddingHorizontal: SPACING.xs },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
   label: { flexShrink: 1 },
 }));

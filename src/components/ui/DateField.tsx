@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatFullDate, formatRelativeDate } from '@/domain/date-format';
+import { formatFullDate, formatRelativeDate, formatShortDate } from '@/domain/date-format';
+import type { LocalDate } from '@/domain/local-date';
 import { useToday } from '@/hooks/use-app';
 import { SPACING } from '@/theme';
 
@@ -14,6 +15,13 @@ import { SpringPressable } from './SpringPressable';
 interface DateFieldProps
   extends Pick<FieldProps, 'label' | 'error' | 'style'>, Omit<DateSelectionProps, 'title'> {
   icon: IconName;
+}
+
+/** A date with its year omits the weekday, so that it fits a half-width field. */
+function formatFieldDate(date: LocalDate, today: LocalDate): string {
+  return date.slice(0, 4) === today.slice(0, 4)
+    ? formatRelativeDate(date, today)
+    : formatShortDate(date, today);
 }
 
 export function DateField({ label, error, style, icon, ...selectionProps }: DateFieldProps): ReactElement {
@@ -30,8 +38,8 @@ export function DateField({ label, error, style, icon, ...selectionProps }: Date
         style={[fieldStyles.box, Boolean(error) && fieldStyles.invalidBox]}
       >
         <Icon name={icon} size={17} color="textMuted" />
-        <AppText variant="input" color={value ? 'text' : 'textMuted'} style={styles.value}>
-          {value ? formatRelativeDate(value, today) : 'Choose'}
+        <AppText variant="body" color={value ? 'text' : 'textMuted'} style={styles.value}>
+          {value ? formatFieldDate(value, today) : 'Choose'}
         </AppText>
       </SpringPressable>
       <DateSheet
@@ -45,5 +53,5 @@ export function DateField({ label, error, style, icon, ...selectionProps }: Date
 }
 
 const styles = StyleSheet.create({
-  value: { flexShrink: 1, paddingVertical: SPACING.sm },
+  value: { flexShrink: 1, marginRight: -SPACING.md, paddingVertical: SPACING.sm },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
-import { createStylesHook, SPACING, useTheme } from '@/theme';
+import { createStylesHook, RADII, SPACING, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -13,7 +13,7 @@ interface ListRowProps {
   description?: string;
   /** The current value, at the trailing edge. */
   value?: string;
-  /** Makes the row a radio button, with a check mark in place of the chevron. */
+  /** Makes the row a radio button, without the chevron. */
   isSelected?: boolean;
   isBusy?: boolean;
 }
@@ -64,7 +64,7 @@ export function ListRow({
       <View style={styles.accessory}>
         {isBusy && <ActivityIndicator color={colors.textMuted} aria-hidden />}
         {!isBusy && !isRadio && <Icon name="chevronRight" size={18} color="textMuted" />}
-        {!isBusy && isSelected && <Icon name="check" color="accentGraphic" />}
+        {!isBusy && isRadio && <View style={[styles.radio, isSelected && styles.selectedRadio]} />}
       </View>
     </Pressable>
   );
@@ -99,5 +99,13 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: SPACING.md,
   },
   shrinkable: { flexShrink: 1, maxWidth: '100%' },
+  radio: {
+    width: 20,
+    height: 20,
+    borderRadius: RADII.pill,
+    borderWidth: 1.5,
+    borderColor: colors.borderStrong,
+  },
+  selectedRadio: { borderWidth: 6, borderColor: colors.accentGraphic },
   accessory: { width: 20, marginLeft: -SPACING.xs, alignItems: 'center' },
 }));

@@ -70,18 +70,21 @@ function SheetModal({ isOpen, onClose, children }: SheetProps): ReactElement {
 
   useEffect(() => {
     if (!isOpen) return;
-    const modal = modalRef.current;
     Keyboard.dismiss();
-    modal?.present();
+    modalRef.current?.present();
     const unregisterSheet = registerOpenSheet();
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => {
       backSubscription.remove();
       unregisterSheet();
       Keyboard.dismiss();
-      modal?.dismiss();
     };
   }, [isOpen, registerOpenSheet]);
+
+  // The library ignores `dismiss` before its first layout, so it is repeated when the opening finishes.
+  useEffect(() => {
+    if (!isOpen) modalRef.current?.dismiss();
+  }, [isOpen, hasOpened]);
 
   // A link from a widget or a reminder can replace the screen under an open sheet.
   useEffect(() => {

@@ -1,10 +1,13 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/theme';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
+
+const MIN_TILE_WIDTH = 88;
+const VALUE_CHARACTER_WIDTH = 14;
 
 interface StatTileProps {
   label: string;
@@ -13,8 +16,16 @@ interface StatTileProps {
 }
 
 export function StatTile({ label, value, unit }: StatTileProps): ReactElement {
+  // Equal bases give equal widths; a long value or large text raises the basis, which wraps the row.
+  const flexBasis =
+    Math.max(MIN_TILE_WIDTH, value.length * VALUE_CHARACTER_WIDTH) * useWindowDimensions().fontScale;
   return (
-    <Card accessible role="group" aria-label={`${label}: ${value} ${unit}`} style={styles.tile}>
+    <Card
+      accessible
+      role="group"
+      aria-label={`${label}: ${value} ${unit}`}
+      style={[styles.tile, { flexBasis }]}
+    >
       <AppText variant="eyebrow" color="textMuted">
         {label}
       </AppText>
@@ -33,5 +44,5 @@ export function StatGrid({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { flexGrow: 1, minWidth: '29%', gap: SPACING.xxs, padding: SPACING.md },
+  tile: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs, padding: SPACING.md, paddingRight: SPACING.xs },
 });
