@@ -10,6 +10,7 @@ import { createFakeStorage } from '../fakes/fake-storage';
 
 /** Longer than the app's animations and shorter than a toast. */
 const ANIMATION_TIMEOUT_MS = 1_000;
+const TIMER_STEP_COUNT = 10;
 
 export interface RenderAppOptions {
   data?: Partial<StoredData>;
@@ -22,7 +23,10 @@ export interface RenderAppOptions {
 
 /** Advances the fake timers, and applies the promise callbacks and renders that follow. */
 export async function advanceTimers(durationMs = ANIMATION_TIMEOUT_MS): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  // React commits only when an act() ends, and each commit can start further timers.
+  for (let stepIndex = 0; stepIndex < TIMER_STEP_COUNT; stepIndex += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(durationMs / TIMER_STEP_COUNT));
+  }
 }
 
 /** Renders the real routes on fake services and fake timers. Resolves once the stored data has loaded. */
@@ -36,8 +40,6 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<FakeSer
     initialUrl: options.path ?? '/',
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
   });
-  // React commits the loaded screen when the first act() ends; the second runs the timers of that screen.
-  await advanceTimers(0);
   await advanceTimers();
   return services;
 }

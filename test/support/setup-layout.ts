@@ -17,7 +17,9 @@ function getFrame(style) {
 function emitLayoutEvents() {
   const layout = getFrame(this.props.style);
   this.props.onLayout?.({ nativeEvent: { layout }, persist() {} });
-  this.props.onContentSizeChange?.(layout.width, layout.height);
+  // The sheet's handler is a no-op until the effects of its ancestors have run.
+  if (this.props.onContentSizeChange)
+    setTimeout(this.props.onContentSizeChange, 0, layout.width, layout.height);
 }
 
 // React Native's Jest preset replaces both with class components.
