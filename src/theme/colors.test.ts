@@ -5,7 +5,7 @@ import { DARK_COLORS, LIGHT_COLORS } from './colors';
 const MIN_TEXT_CONTRAST = 4.5;
 
 const TEXT_BACKGROUNDS = {
-  text: ['background', 'surface', 'surfaceRaised', 'fill', 'accentTint'],
+  text: ['background', 'surface', 'surfaceRaised', 'surfaceOverlay', 'fill', 'accentTint'],
   textMuted: ['background', 'surface', 'fill', 'accentTint'],
   textInverse: ['text'],
   onAccent: ['accent'],

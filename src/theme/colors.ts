@@ -3,6 +3,8 @@ export interface ColorTokens {
   surface: string;
   /** The selected segment of a control whose track is `fill`. */
   surfaceRaised: string;
+  /** A card that floats above other cards, where a shadow alone does not show in the dark theme. */
+  surfaceOverlay: string;
   fill: string;
   border: string;
   /** Unselected radio buttons, sheet handles and other outlines that must stay visible. */
@@ -41,6 +43,7 @@ export const LIGHT_COLORS: ColorTokens = {
   background: '#FAFAFA',
   surface: '#FFFFFF',
   surfaceRaised: '#FFFFFF',
+  surfaceOverlay: '#FFFFFF',
   fill: '#F1F1F3',
   border: '#E4E4E7',
   borderStrong: '#8E8E97',
@@ -63,6 +66,7 @@ export const DARK_COLORS: ColorTokens = {
   background: '#09090B',
   surface: '#18181B',
   surfaceRaised: '#45454D',
+  surfaceOverlay: '#323238',
   fill: '#27272A',
   border: '#2A2A2F',
   borderStrong: '#71717A',

@@ -23,15 +23,21 @@ export function LogDateChips({ value, minDate, onChange }: LogDateChipsProps): R
   return (
     <>
       <ChipGroup label="Date">
-        <Chip label="Today" isSelected={date === today} onPress={() => onChange(null)} />
+        <Chip fillsRow label="Today" isSelected={date === today} onPress={() => onChange(null)} />
         {yesterday >= minDate && (
-          <Chip label="Yesterday" isSelected={date === yesterday} onPress={() => onChange(yesterday)} />
+          <Chip
+            fillsRow
+            label="Yesterday"
+            isSelected={date === yesterday}
+            onPress={() => onChange(yesterday)}
+          />
         )}
         {(yesterday > minDate || isOtherDate) && (
           <Chip
             label={isOtherDate ? formatShortDate(date, today) : 'Another day'}
             accessibilityLabel={isOtherDate ? `Another day, ${formatFullDate(date)}` : 'Another day'}
             icon="calendar"
+            fillsRow
             isSelected={isOtherDate}
             onPress={() => setIsCalendarOpen(true)}
           />

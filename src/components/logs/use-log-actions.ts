@@ -6,7 +6,7 @@ import { deleteLog, restoreLog, saveLogDraft, type SavedLog } from '@/stores/log
 
 type Milestone = 'targetReached' | 'goalMet';
 
-const MILESTONE_TEXT: Record<Milestone, string> = { targetReached: 'Target reached!', goalMet: 'Goal met' };
+const MILESTONE_TEXT: Record<Milestone, string> = { targetReached: 'Target reached!', goalMet: 'Goal met.' };
 
 function findMilestone({ previousProgress, progress }: SavedLog): Milestone | null {
   if (progress.phase === 'completed' && previousProgress.phase !== 'completed') return 'targetReached';
@@ -37,7 +37,7 @@ export function useLogActions(): LogActions {
       if (milestone) services.haptics.play('success');
       if (milestone === 'targetReached') setCelebrating(true);
       showToast({
-        message: milestone ? `${summary} · ${MILESTONE_TEXT[milestone]}` : summary,
+        message: milestone ? `${summary}. ${MILESTONE_TEXT[milestone]}` : summary,
         undo: () => (editedLog ? restoreLog(appStore, editedLog) : deleteLog(appStore, savedLog.log)),
       });
     },

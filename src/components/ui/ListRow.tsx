@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
-import { createStylesHook, RADII, SPACING, useTheme } from '@/theme';
+import { createStylesHook, SPACING, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { RadioIndicator } from './RadioIndicator';
 
 interface ListRowProps {
   label: string;
@@ -64,7 +65,7 @@ export function ListRow({
       <View style={styles.accessory}>
         {isBusy && <ActivityIndicator color={colors.textMuted} aria-hidden />}
         {!isBusy && !isRadio && <Icon name="chevronRight" size={18} color="textMuted" />}
-        {!isBusy && isRadio && <View style={[styles.radio, isSelected && styles.selectedRadio]} />}
+        {!isBusy && isRadio && <RadioIndicator isSelected={isSelected} />}
       </View>
     </Pressable>
   );
@@ -99,13 +100,5 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: SPACING.md,
   },
   shrinkable: { flexShrink: 1, maxWidth: '100%' },
-  radio: {
-    width: 20,
-    height: 20,
-    borderRadius: RADII.pill,
-    borderWidth: 1.5,
-    borderColor: colors.borderStrong,
-  },
-  selectedRadio: { borderWidth: 6, borderColor: colors.accentGraphic },
   accessory: { width: 20, marginLeft: -SPACING.xs, alignItems: 'center' },
 }));

@@ -73,7 +73,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceOverlay,
     boxShadow: SHADOWS.raised,
   },
   message: { flex: 1 },
