@@ -1,0 +1,68 @@
+import { Stack } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import type { ProjectProps } from '@/components/shell/ProjectRoute';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
+
+import { CardPreview } from './CardPreview';
+import { ExportActions } from './ExportActions';
+import { ExportCard } from './ExportCard';
+import { StyleControls } from './StyleControls';
+import { useCardModel } from './use-card-model';
+import { useSnapshotExport } from './use-snapshot-export';
+import { useSnapshotStyle } from './use-snapshot-style';
+
+// From iOS 26 a horizontal drag anywhere navigates back by default, which conflicts with the sliders.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
+export function SnapshotScreen({ projectState }: ProjectProps): ReactElement {
+  const editor = useSnapshotStyle(projectState);
+  const card = useCardModel(projectState, editor.style);
+  const exportCardRef = useRef<View>(null);
+  const snapshotExport = useSnapshotExport(card, exportCardRef);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [isPreviewLarge, setIsPreviewLarge] = useState(false);
+
+  function togglePreviewSize(): void {
+    Keyboard.dismiss();
+    setIsPreviewLarge(!isPreviewLarge);
+  }
+
+  return (
+    <Screen avoidsKeyboard footer={!isKeyboardVisible && <ExportActions {...snapshotExport} />}>
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      <ScreenHeader
+        title="Snapshot"
+        action={
+          <IconButton
+            icon="maximize"
+            label="Large preview"
+            isChecked={isPreviewLarge}
+            onPress={togglePreviewSize}
+          />
+        }
+      />
+      <CardPreview card={card} />
+      <View
+        style={[
+          isKeyboardVisible ? styles.keyboardControls : styles.controls,
+          isPreviewLarge && styles.hidden,
+        ]}
+      >
+        <StyleControls {...editor} />
+      </View>
+      <ExportCard ref={exportCardRef} card={card} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flex: 1.15 },
+  // The height of one field and its error; the preview gets the rest of the space above the keyboard.
+  keyboardControls: { height: 104 },
+  hidden: { display: 'none' },
+});
