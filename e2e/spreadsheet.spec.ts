@@ -11,7 +11,7 @@ import { expect, test } from './support/test';
 
 async function chooseFile(page: Page, filePath: string) {
   const fileChooserPromise = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /Choose a CSV or TSV file/ }).click();
+  await page.getByRole('button', { name: /Choose a file/ }).click();
   await (await fileChooserPromise).setFiles(filePath);
 }
 

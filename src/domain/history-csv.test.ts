@@ -196,6 +196,10 @@ describe('notes', () => {
     },
   );
 
+  it('takes notes from the only text column of a table without a header', () => {
+    expect(parseLines(['2026-03-09,9,Rain', '2026-03-10,2,']).rows[0]?.note).toBe('Rain');
+  });
+
   it('truncates a note to 200 code points and counts it', () => {
     expect(parseLines(['Date,Daily words,Note', `2026-03-09,9,${'🖋'.repeat(201)}`])).toMatchObject({
       rows: [{ note: `${'🖋'.repeat(199)}…` }],

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { ListGroup } from '@/components/ui/ListGroup';
+import { ListGroup, SectionHeading } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SegmentedControl, type LabeledOption } from '@/components/ui/SegmentedControl';
 import { formatLongDate } from '@/domain/date-format';
@@ -9,6 +10,7 @@ import { formatCount, formatNumber } from '@/domain/number-format';
 import type { CountMode, ParsedHistory } from '@/domain/spreadsheet/history-types';
 import type { ImportChoices, ImportPlan } from '@/domain/spreadsheet/import-plan';
 import { useToday } from '@/hooks/use-app';
+import { SPACING } from '@/theme';
 
 interface ImportChoiceGroupsProps {
   project: Project;
@@ -56,19 +58,20 @@ export function ImportChoiceGroups({
         <ListGroup
           role="radiogroup"
           title={`Part of the ${formatNumber(project.startingWords)} already written?`}
+          footnote={choices.isPartOfStartingWords === null ? 'Choose one before you import.' : undefined}
         >
           {renderChoice(
             'isPartOfStartingWords',
             true,
-            'Yes, these words are in that figure',
+            'Yes, it includes them',
             choices.isPartOfStartingWords
               ? `“Already written” becomes ${formatNumber(plan.startingWords)}`
-              : '“Already written” drops, so nothing counts twice',
+              : '“Already written” drops by their sum',
           )}
           {renderChoice(
             'isPartOfStartingWords',
             false,
-            'No, they came after it',
+            'No, they came after',
             '“Already written” stays as it is',
           )}
         </ListGroup>
@@ -86,18 +89,23 @@ export function ImportChoiceGroups({
       )}
       {sameDayCount > 0 && (
         <ListGroup role="radiogroup" title={`${formatCount(sameDayCount, 'row')} on days you've logged`}>
-          {renderChoice('includesSameDayRows', false, 'Leave out', 'They may be the same words')}
-          {renderChoice('includesSameDayRows', true, 'Include', "They are added to that day's logs")}
+          {renderChoice('includesSameDayRows', false, 'Leave out', 'These may be the same words')}
+          {renderChoice('includesSameDayRows', true, 'Include', "Added to that day's other logs")}
         </ListGroup>
       )}
       {!history.isCountModeDeclared && (
-        <SegmentedControl
-          label="The numbers are"
-          options={COUNT_MODE_OPTIONS}
-          value={history.countMode}
-          onChange={(countMode) => countMode !== history.countMode && onChangeCountMode(countMode)}
-        />
+        <View style={styles.section}>
+          <SectionHeading title="The numbers are" />
+          <SegmentedControl
+            label="The numbers are"
+            options={COUNT_MODE_OPTIONS}
+            value={history.countMode}
+            onChange={(countMode) => countMode !== history.countMode && onChangeCountMode(countMode)}
+          />
+        </View>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ section: { gap: SPACING.sm } });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SectionHeading } from '@/components/ui/ListGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { formatCount, formatNumber } from '@/domain/number-format';
+import { formatNumber } from '@/domain/number-format';
 import type { InvalidRow } from '@/domain/spreadsheet/history-types';
 import { isRowIncluded, type ImportChoices } from '@/domain/spreadsheet/import-plan';
 import type { ClassifiedRow } from '@/domain/spreadsheet/row-classification';
@@ -27,8 +27,6 @@ export function PreviewList({
 }: PropsWithChildren<PreviewListProps>): ReactElement {
   const [showsInvalidRows, setShowsInvalidRows] = useState(rows.length === 0);
   const items: readonly (ClassifiedRow | InvalidRow)[] = showsInvalidRows ? invalidRows : rows;
-  const rowsLabel = formatCount(rows.length, 'row');
-  const invalidRowsLabel = `${formatNumber(invalidRows.length)} unreadable`;
 
   return (
     <FlashList
@@ -39,19 +37,20 @@ export function PreviewList({
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
-          {rows.length > 0 && invalidRows.length > 0 ? (
-            <SegmentedControl
-              label="Rows to show"
-              options={[
-                { value: false, label: rowsLabel },
-                { value: true, label: invalidRowsLabel },
-              ]}
-              value={showsInvalidRows}
-              onChange={setShowsInvalidRows}
-            />
-          ) : (
-            items.length > 0 && <SectionHeading title={showsInvalidRows ? invalidRowsLabel : rowsLabel} />
-          )}
+          <View style={styles.listHeading}>
+            {items.length > 0 && <SectionHeading title={rows.length === 0 ? 'Unreadable rows' : 'Rows'} />}
+            {rows.length > 0 && invalidRows.length > 0 && (
+              <SegmentedControl
+                label="Rows to show"
+                options={[
+                  { value: false, label: `${formatNumber(rows.length)} read` },
+                  { value: true, label: `${formatNumber(invalidRows.length)} unreadable` },
+                ]}
+                value={showsInvalidRows}
+                onChange={setShowsInvalidRows}
+              />
+            )}
+          </View>
         </View>
       }
       renderItem={({ item, index }) => (
@@ -69,5 +68,6 @@ export function PreviewList({
 
 const styles = StyleSheet.create({
   content: { paddingTop: SPACING.xs, paddingBottom: SPACING.xl, paddingHorizontal: SCREEN_GUTTER },
+  listHeading: { gap: SPACING.sm },
   header: { gap: SPACING.xl, paddingBottom: SPACING.sm },
 });

@@ -30,38 +30,48 @@ export function ReviewSteps({ projectState, text, onExit, onImported }: ReviewSt
   const [today] = useState(useToday());
   const { deadline } = projectState.project;
   const [answers, setAnswers] = useState<readonly HistoryCsvOptions[]>([]);
+  const [countModeOverride, setCountModeOverride] = useState<HistoryCsvOptions>({});
   const options = useMemo(
     () =>
-      answers.reduce((merged, answer) => ({ ...merged, ...answer }), {
+      [...answers, countModeOverride].reduce((merged, answer) => ({ ...merged, ...answer }), {
         today,
         earliestDate: getEarliestStartDate(deadline),
       }),
-    [answers, today, deadline],
+    [answers, countModeOverride, today, deadline],
   );
   const parsing = useHistoryParsing(text, options);
   useAnnouncement('message' in parsing ? parsing.message : null);
 
-  const addAnswer = (answer: HistoryCsvOptions): void => setAnswers([...answers, answer]);
-  const goBack = (): void => (answers.length === 0 ? onExit() : setAnswers(answers.slice(0, -1)));
+  function showPreviousStep(): void {
+    setCountModeOverride({});
+    if (answers.length === 0) onExit();
+    else setAnswers(answers.slice(0, -1));
+  }
 
   switch (parsing.status) {
     case 'parsing':
       return <ProgressStep title="Reading your rows" progress={parsing.progress} onCancel={onExit} />;
     case 'ambiguous':
-      return <QuestionStep question={parsing} onAnswer={addAnswer} onBack={goBack} />;
+      return (
+        <QuestionStep
+          question={parsing}
+          onAnswer={(answer) => setAnswers([...answers, answer])}
+          onBack={showPreviousStep}
+        />
+      );
     case 'parsed':
       return (
         <PreviewStep
           projectState={projectState}
           history={parsing}
-          onChangeCountMode={(countMode) => addAnswer({ countMode })}
-          onBack={goBack}
+          onChangeCountMode={(countMode) => setCountModeOverride({ countMode })}
+          onBack={showPreviousStep}
           onImported={onImported}
         />
       );
     case 'invalid':
       return (
-        <ImportLayout footer={<Button label="Back" variant="secondary" onPress={goBack} />}>
+        <ImportLayout footer={<Button label="Back" variant="secondary" onPress={showPreviousStep} />}>
           <ScreenScrollView>
             <MessageView kind="error" icon="table" title="This can't be imported" message={parsing.message} />
           </ScreenScrollView>

@@ -66,8 +66,8 @@ export function SourceStep({
           <ListGroup title="From a file">
             <ListRow
               icon="fileText"
-              label="Choose a CSV or TSV file"
-              description="From a spreadsheet, TrackBear or novelWriter"
+              label="Choose a file"
+              description="CSV or TSV, from a spreadsheet, TrackBear or novelWriter"
               isBusy={filePicking.isSubmitting}
               onPress={filePicking.submit}
             />
@@ -87,7 +87,7 @@ export function SourceStep({
             onChangeText={onChangePastedText}
           />
           <AppText variant="secondary" color="textMuted">
-            Copy the cells from a spreadsheet, or a NaNoWriMo table.
+            Spreadsheet cells or a NaNoWriMo table.
           </AppText>
         </View>
       </ScreenScrollView>

@@ -92,7 +92,11 @@ function getDeclaredCountMode(
   return isDelta ? 'delta' : null;
 }
 
-function findNoteColumn(columns: readonly Column[]): Column | undefined {
+function findNoteColumn(columns: readonly Column[], hasHeader: boolean): Column | undefined {
+  if (!hasHeader)
+    return getOnlyColumn(
+      columns.filter((column) => column.sampleCells.length > 0 && !hasCounts(column) && !hasDates(column)),
+    );
   const noteColumns = columns.filter(({ kind }) => kind === 'note');
   return noteColumns.find(({ heading }) => /note/i.test(heading)) ?? noteColumns[0];
 }
@@ -103,19 +107,19 @@ export function* selectColumns(
   options: HistoryCsvOptions,
 ): IncrementalTask<ColumnSelection | AmbiguousHistory> {
   const columns = yield* describeColumns(table);
+  const hasHeader = table.headings.length > 0;
 
   const dateCandidates = columns.filter(hasDates);
   const dateIndex = options.dateColumnIndex ?? findDateColumn(dateCandidates)?.index;
   if (dateIndex === undefined) {
     if (dateCandidates.length > 0) return askForColumn('dateColumnIndex', dateCandidates);
     throw new ValidationError(
-      'No column of dates was found. Each row needs a date with its year, such as 2027-01-31, and a word count in another column.',
+      'No column of dates was found. Each row needs a date with its year, such as 31 Jan 2027, and a word count in another column.',
     );
   }
 
   const countCandidates = columns.filter((column) => column.index !== dateIndex && hasCounts(column));
-  const countIndex =
-    options.countColumnIndex ?? findCountColumn(countCandidates, table.headings.length > 0)?.index;
+  const countIndex = options.countColumnIndex ?? findCountColumn(countCandidates, hasHeader)?.index;
   if (countIndex === undefined) {
     if (countCandidates.length > 0) return askForColumn('countColumnIndex', countCandidates);
     throw new ValidationError(
@@ -128,7 +132,7 @@ export function* selectColumns(
     status: 'selected',
     dateIndex,
     countIndex,
-    noteIndex: options.noteColumnIndex ?? findNoteColumn(otherColumns)?.index ?? null,
+    noteIndex: options.noteColumnIndex ?? findNoteColumn(otherColumns, hasHeader)?.index ?? null,
     projectIndex: otherColumns.find(({ kind }) => kind === 'project')?.index ?? null,
     measureIndex: otherColumns.find(({ kind }) => kind === 'measure')?.index ?? null,
     declaredCountMode: getDeclaredCountMode(columns[countIndex]?.kind, otherColumns),

@@ -50,8 +50,8 @@ export function listImportNotes(
     firstRow.delta < 0;
 
   return [
-    describeCount(history.invalidRows.length, 'row', "can't be read and will be left out"),
-    describeCount(plan.rowCounts.duplicate, 'row', 'already in this project will be skipped'),
+    describeCount(history.invalidRows.length, 'row', "can't be read"),
+    describeCount(plan.rowCounts.duplicate, 'row', 'already here will be skipped'),
     describeCount(history.otherMeasureCount, 'row', 'not measured in words will be skipped'),
     describeCount(history.truncatedNoteCount, 'note', `will be shortened to ${MAX_NOTE_LENGTH} characters`),
     isFirstTotalLower
