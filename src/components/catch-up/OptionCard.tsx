@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { RadioIndicator } from '@/components/ui/RadioIndicator';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { formatCount, formatNumber } from '@/domain/number-format';
 import { createStylesHook, RADII, SPACING } from '@/theme';
@@ -34,7 +35,7 @@ export function OptionCard({
         onPress={onSelect}
         style={styles.header}
       >
-        <View style={[styles.radio, isSelected && styles.selectedRadio]} />
+        <RadioIndicator isSelected={isSelected} />
         <View style={styles.text}>
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="secondary" color="textMuted" isTabular>
@@ -65,14 +66,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.accentTint,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg - 2 },
-  radio: {
-    width: 22,
-    height: 22,
-    borderWidth: 2,
-    borderColor: colors.borderStrong,
-    borderRadius: RADII.pill,
-  },
-  selectedRadio: { borderWidth: 7, borderColor: colors.accentGraphic, backgroundColor: colors.surface },
   text: { flex: 1, gap: SPACING.xxs },
   goal: { alignItems: 'flex-end' },
 }));
