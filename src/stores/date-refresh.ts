@@ -1,8 +1,7 @@
-import { AppState } from 'react-native';
-
 import type { Services } from '@/services/services';
 
 import type { AppStore } from './app-store';
+import { subscribeToForeground } from './foreground';
 
 /**
  * Keeps `today` current: on foreground, and at the start of each minute, which covers the day boundary
@@ -24,13 +23,11 @@ export function startDateRefresh(
     scheduleRefresh();
   }
 
-  const subscription = AppState.addEventListener('change', (status) => {
-    if (status === 'active') refreshDate();
-  });
+  const unsubscribeFromForeground = subscribeToForeground(refreshDate);
   scheduleRefresh();
 
   return () => {
     clearTimeout(timer);
-    subscription.remove();
+    unsubscribeFromForeground();
   };
 }

@@ -33,7 +33,7 @@ export function PermissionNotice({
 
   return (
     <View style={styles.container}>
-      <Notice tone="accent" title={TITLE} message={`Your ${timeText} reminder starts once you allow them.`}>
+      <Notice tone="accent" title={TITLE} message={`Your ${timeText} reminder starts once they're on.`}>
         <ButtonRow hasEqualWidths>
           {isRequestable && <Button label="Allow notifications" size="compact" onPress={submitRequest} />}
           <Button label="Open system settings" variant="secondary" size="compact" onPress={openSettings} />

@@ -44,11 +44,10 @@ export function ReminderForm({ storedTime, onSave, onClose }: ReminderFormProps)
         </>
       }
     >
-      <AppText color="textMuted">
-        One notification a day with your goal. None on days off, or once the goal is met.
-      </AppText>
-      <TimePicker value={time} onChange={setTime} />
+      <AppText color="textMuted">Your goal, once a day. It skips days off and goals you have met.</AppText>
+      {/* The preview's height varies with the time. Above the picker, it does not move the buttons. */}
       <NextReminderPreview reminderTime={time} />
+      <TimePicker value={time} onChange={setTime} />
     </SheetContent>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Stepper } from '@/components/ui/Stepper';
 import { formatReminderTime, shiftReminderTime } from '@/domain/reminder-time';
-import { SPACING } from '@/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { createStylesHook, RADII, SPACING } from '@/theme';
 
 const PRESET_OPTIONS = ['08:00', '12:00', '19:00', '22:00'].map((value) => ({
   value,
@@ -24,17 +25,13 @@ interface TimePickerProps {
 }
 
 export function TimePicker({ value, onChange }: TimePickerProps): ReactElement {
+  const styles = useStyles();
+  const timeText = formatReminderTime(value);
+  useAnnouncement(timeText);
   return (
     <View style={styles.picker}>
-      <AppText
-        role="status"
-        aria-live="polite"
-        variant="display"
-        maxFontSizeMultiplier={1.4}
-        isCentered
-        isTabular
-      >
-        {formatReminderTime(value)}
+      <AppText variant="display" maxFontSizeMultiplier={1.4} isCentered isTabular>
+        {timeText}
       </AppText>
       <View style={styles.steppers}>
         {STEPS.map(({ minuteCount, label, unit }) => (
@@ -48,7 +45,7 @@ export function TimePicker({ value, onChange }: TimePickerProps): ReactElement {
               incrementLabel={`${label} later`}
               onChange={(direction) => onChange(shiftReminderTime(value, direction * minuteCount))}
             >
-              <AppText variant="secondary" color="textMuted" maxFontSizeMultiplier={1.2} isCentered>
+              <AppText variant="secondary" color="textMuted" maxFontSizeMultiplier={1.1} isCentered>
                 {unit}
               </AppText>
             </Stepper>
@@ -60,8 +57,8 @@ export function TimePicker({ value, onChange }: TimePickerProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   picker: { gap: SPACING.md },
-  steppers: { flexDirection: 'row', justifyContent: 'space-evenly', gap: SPACING.sm },
-  stepper: { flex: 1, maxWidth: 150 },
-});
+  steppers: { flexDirection: 'row', gap: SPACING.sm },
+  stepper: { flex: 1, borderRadius: RADII.pill, backgroundColor: colors.fill },
+}));

@@ -9,13 +9,14 @@ import { SheetContent } from '@/components/ui/SheetContent';
 import type { DateRange } from '@/domain/entities';
 import { clampDate, type LocalDate } from '@/domain/local-date';
 import { formatDateRange, formatRangeLength, selectRangeDate, type RangeSelection } from '@/domain/time-off';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useToday } from '@/hooks/use-app';
 import { SPACING } from '@/theme';
 
 function describeSelection(selection: RangeSelection | null, today: LocalDate): string {
   if (!selection) return 'Tap your first day off.';
   const rangeText = formatDateRange(selection.range, today);
-  return selection.isComplete ? rangeText : `${rangeText} · tap the last day for more`;
+  return selection.isComplete ? rangeText : `${rangeText}, or tap a last day.`;
 }
 
 interface DateRangeFormProps {
@@ -30,6 +31,8 @@ export function DateRangeForm({ minDate, maxDate, onAdd }: DateRangeFormProps): 
   const [month, setMonth] = useState(clampDate(today, minDate, maxDate));
   const [selection, setSelection] = useState<RangeSelection | null>(null);
   const range = selection?.range;
+  const selectionText = describeSelection(selection, today);
+  useAnnouncement(selectionText);
 
   return (
     <SheetContent
@@ -42,9 +45,7 @@ export function DateRangeForm({ minDate, maxDate, onAdd }: DateRangeFormProps): 
         />
       }
     >
-      <AppText role="status" aria-live="polite" color="textMuted">
-        {describeSelection(selection, today)}
-      </AppText>
+      <AppText color="textMuted">{selectionText}</AppText>
       <View style={styles.grid}>
         <MonthGrid
           month={month}

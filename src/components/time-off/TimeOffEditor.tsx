@@ -20,7 +20,7 @@ function TimeOffRow({ range, onRemove }: { range: DateRange; onRemove: () => voi
   const fieldStyles = useFieldStyles();
   const rangeText = formatDateRange(range, useToday());
   return (
-    <View style={[fieldStyles.box, styles.row]}>
+    <View style={fieldStyles.box}>
       <Icon name="calendarOff" size={17} color="textMuted" />
       <View accessible style={styles.rowText}>
         <AppText variant="input">{rangeText}</AppText>
@@ -28,7 +28,9 @@ function TimeOffRow({ range, onRemove }: { range: DateRange; onRemove: () => voi
           {formatRangeLength(range)}
         </AppText>
       </View>
-      <IconButton icon="x" label={`Remove ${rangeText}`} hasOutline={false} onPress={onRemove} />
+      <View style={styles.removeButton}>
+        <IconButton icon="x" label={`Remove ${rangeText}`} hasOutline={false} onPress={onRemove} />
+      </View>
     </View>
   );
 }
@@ -83,7 +85,7 @@ export function TimeOffEditor({
 
 const styles = StyleSheet.create({
   editor: { gap: SPACING.sm },
-  row: { paddingRight: SPACING.xxs },
+  removeButton: { marginRight: -SPACING.md },
   rowText: {
     flex: 1,
     flexDirection: 'row',

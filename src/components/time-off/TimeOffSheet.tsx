@@ -57,7 +57,9 @@ function TimeOffForm({ projectState, onClose }: TimeOffFormProps): ReactElement 
         </>
       }
     >
-      <AppText color="textMuted">Days off have no goal and keep your streak. Past days work too.</AppText>
+      <AppText color="textMuted">
+        Days off have no goal and keep your streak. You can also add days that have passed.
+      </AppText>
       <TimeOffEditor
         timeOff={timeOff}
         minDate={project.startDate}
