@@ -1,6 +1,7 @@
 import initSqlJs, { type Database } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
+import type { SqlDriver } from '@/storage/sql-driver';
 import { createSqliteStorage } from '@/storage/sqlite-storage';
 import type { Storage } from '@/storage/storage';
 import { createTaskQueue } from '@/storage/task-queue';
@@ -23,6 +24,18 @@ async function openDatabaseCopy(): Promise<Database> {
   );
 }
 
+/** A phone runs statements off the JavaScript thread. Yielding after each keeps a long write from freezing the page. */
+function createYieldingDriver(database: Database): SqlDriver {
+  const driver = createSqlJsDriver(database);
+  return {
+    ...driver,
+    async executeStatement(sql, parameters) {
+      await driver.executeStatement(sql, parameters);
+      await new Promise((resolve) => setTimeout(resolve, 0));
+    },
+  };
+}
+
 /** The real SQLite storage on sql.js. A write resolves only after IndexedDB has committed the file. */
 export function createPreviewStorage(): PreviewStorage {
   const enqueueTask = createTaskQueue();
@@ -34,7 +47,7 @@ export function createPreviewStorage(): PreviewStorage {
   ): Promise<Result> {
     return enqueueTask(async () => {
       const database = await openDatabaseCopy();
-      const storage = createSqliteStorage(async () => createSqlJsDriver(database));
+      const storage = createSqliteStorage(async () => createYieldingDriver(database));
       return task(storage, database).finally(() => database.close());
     });
   }

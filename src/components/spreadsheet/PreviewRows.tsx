@@ -40,7 +40,8 @@ export function ReadableRowView({
   const styles = useStyles();
   const today = useToday();
   const color = isIncluded ? 'text' : 'textMuted';
-  const statusLabel = STATUS_LABELS[row.status];
+  // An included early row is no longer before the start date, which moves.
+  const statusLabel = isIncluded && row.status === 'beforeStart' ? null : STATUS_LABELS[row.status];
   return (
     <>
       <View style={styles.line}>
