@@ -9,7 +9,7 @@ import { WIDGET_STATE_VERSION, type WidgetState, type WidgetTimelineEntry } from
 
 const MAX_DAYS_AHEAD = 120;
 
-export interface WidgetStateInput extends ProgressInput {
+interface WidgetStateInput extends ProgressInput {
   dayEndHour: number;
   updatedAt: Timestamp;
 }

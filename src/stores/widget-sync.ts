@@ -1,12 +1,12 @@
 import { selectWidgetProject } from '@/domain/widget-project';
 import { buildWidgetState } from '@/domain/widget-state';
 import type { Services } from '@/services/services';
-import { createTaskQueue } from '@/storage/task-queue';
 
-import type { ProjectState } from './app-state';
+import type { AppState, ProjectState } from './app-state';
 import type { AppStore } from './app-store';
+import { startStoreSync } from './store-sync';
 
-export type WidgetSyncServices = Pick<Services, 'widgetBridge' | 'clock' | 'logError'>;
+type WidgetSyncServices = Pick<Services, 'widgetBridge' | 'clock' | 'logError'>;
 
 /** The inputs of the state file. A date change replaces every `ProjectState`, so `today` is implied. */
 interface WrittenInputs {
@@ -19,13 +19,9 @@ export function startWidgetSync(
   store: AppStore,
   { widgetBridge, clock, logError }: WidgetSyncServices,
 ): () => void {
-  const enqueueTask = createTaskQueue();
   let writtenInputs: WrittenInputs | null = null;
-  let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
-  async function writeCurrentState(): Promise<void> {
-    const { loadStatus, projectsById, settings, today } = store.getState();
-    if (loadStatus !== 'ready') return;
+  async function writeState({ projectsById, settings, today }: AppState): Promise<void> {
     const { widgetProjectId, dayEndHour } = settings;
     const projectState = selectWidgetProject(projectsById.values(), widgetProjectId);
     if (writtenInputs?.projectState === projectState && writtenInputs.dayEndHour === dayEndHour) return;
@@ -46,16 +42,5 @@ export function startWidgetSync(
     writtenInputs = { projectState, dayEndHour };
   }
 
-  /** The timeout defers the work until React has rendered the change, and merges changes made in one task. */
-  function scheduleWrite(): void {
-    clearTimeout(timeoutId);
-    timeoutId = setTimeout(() => enqueueTask(writeCurrentState).catch(logError), 0);
-  }
-
-  const unsubscribe = store.subscribe(scheduleWrite);
-  scheduleWrite();
-  return () => {
-    unsubscribe();
-    clearTimeout(timeoutId);
-  };
+  return startStoreSync(store, writeState, logError).stopSync;
 }

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { WidgetGroup } from '@/components/widget/WidgetGroup';
 import { useServices } from '@/hooks/use-app';
 import { SPACING } from '@/theme';
 
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
       <ScreenScrollView contentContainerStyle={styles.content}>
         <ThemeGroup />
         <PlanningGroup />
+        <WidgetGroup />
         <DataGroup />
         <View style={styles.privacy}>
           <Icon name="shieldCheck" size={18} color="textMuted" />
