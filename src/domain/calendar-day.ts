@@ -5,15 +5,7 @@ import { formatCount, formatNumber } from './number-format';
 
 /** `empty`: nothing is logged and nothing was due. `noGoal`: words on a writing day without a goal. */
 export type DayStatus =
-  | 'empty'
-  | 'dayOff'
-  | 'missed'
-  | 'cut'
-  | 'belowHalfGoal'
-  | 'belowGoal'
-  | 'goalMet'
-  | 'noGoal'
-  | 'loggedDayOff';
+  'empty' | 'dayOff' | 'missed' | 'cut' | 'belowGoal' | 'goalMet' | 'noGoal' | 'loggedDayOff';
 
 /** `day` is undefined for a date outside the daily history. */
 export function getDayStatus(day: DailyHistoryEntry | undefined, today: LocalDate): DayStatus {
@@ -25,8 +17,12 @@ export function getDayStatus(day: DailyHistoryEntry | undefined, today: LocalDat
   }
   if (netWords < 0) return 'cut';
   if (dailyGoal === null) return isWritingDay ? 'noGoal' : 'loggedDayOff';
-  if (netWords >= dailyGoal) return 'goalMet';
-  return netWords * 2 < dailyGoal ? 'belowHalfGoal' : 'belowGoal';
+  return netWords >= dailyGoal ? 'goalMet' : 'belowGoal';
+}
+
+/** Returns the day's words as a fraction of its goal, from 0 to 1; null without a goal. */
+export function getGoalFraction(day: DailyHistoryEntry | undefined): number | null {
+  return day?.dailyGoal ? Math.max(0, Math.min(1, day.netWords / day.dailyGoal)) : null;
 }
 
 /** Describes a day's words against its goal, such as "640 of 1,052 words". */
@@ -42,7 +38,6 @@ export function describeDay(day: DailyHistoryEntry | undefined, today: LocalDate
       return `Missed, ${progressText}`;
     case 'cut':
       return describeDelta(netWords);
-    case 'belowHalfGoal':
     case 'belowGoal':
       return progressText;
     case 'goalMet':

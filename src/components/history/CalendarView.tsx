@@ -1,20 +1,20 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { SectionHeading } from '@/components/ui/ListGroup';
 import { MonthGrid } from '@/components/ui/MonthGrid';
 import { describeDay } from '@/domain/calendar-day';
 import { formatShortDate, formatWeekdayDate } from '@/domain/date-format';
 import type { DailyHistoryEntry } from '@/domain/history';
 import { clampDate, getLaterDate, toEpochDay, type LocalDate } from '@/domain/local-date';
+import { formatCount } from '@/domain/number-format';
 import { useToday } from '@/hooks/use-app';
 import { SCREEN_GUTTER, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 
 import { CalendarDay, CalendarLegend } from './CalendarDay';
 import type { HistoryViewProps } from './history-view-props';
+import { ListHeading } from './ListHeading';
 import { LogList } from './LogList';
 import { WritingStats } from './WritingStats';
 
@@ -81,12 +81,16 @@ export function CalendarView(props: CalendarViewProps): ReactElement {
         </View>
       </Card>
       {selectedDate !== null && (
-        <View aria-live="polite" style={[styles.heading, selectedRows.length > 0 && styles.rowsHeading]}>
-          <SectionHeading title={formatWeekdayDate(selectedDate, today)} />
-          <AppText variant="caption" color="textMuted">
-            {describeDay(getDay(selectedDate), today)}
-          </AppText>
-        </View>
+        <ListHeading
+          aria-live="polite"
+          title={
+            hasLogs(selectedDate)
+              ? formatCount(selectedRows.length, 'log')
+              : formatWeekdayDate(selectedDate, today)
+          }
+          caption={describeDay(getDay(selectedDate), today)}
+          style={hasLogs(selectedDate) && styles.rowsHeading}
+        />
       )}
     </>
   );
@@ -101,9 +105,7 @@ export function CalendarView(props: CalendarViewProps): ReactElement {
           onPress={() => onAddLog?.(selectedDate)}
         />
       )}
-      <View style={styles.heading}>
-        <SectionHeading title="Whole project" />
-      </View>
+      <ListHeading title="Whole project" />
       <WritingStats projectState={projectState} dailyHistory={dailyHistory} />
     </>
   );
@@ -112,13 +114,6 @@ export function CalendarView(props: CalendarViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: CARD_PADDING },
-  legend: { padding: SPACING.md },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    paddingTop: SPACING.sm,
-  },
+  legend: { alignItems: 'center', padding: SPACING.sm, paddingBottom: SPACING.md },
   rowsHeading: { paddingBottom: SPACING.sm },
 });

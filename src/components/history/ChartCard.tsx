@@ -61,7 +61,8 @@ export function ChartCard(props: ChartCardProps): ReactElement {
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // On iOS, `role="slider"` does not set the adjustable trait.
+          accessibilityRole="adjustable"
           aria-label={summary}
           aria-valuemin={0}
           aria-valuemax={model.buckets.length}

@@ -3,32 +3,20 @@ import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useLogActions } from '@/components/logs/use-log-actions';
-import { AppText } from '@/components/ui/AppText';
-import { SectionHeading } from '@/components/ui/ListGroup';
 import { formatDate } from '@/domain/date-format';
 import type { WordLog } from '@/domain/entities';
-import type { LogListHeading, LogListItem, LogListRow } from '@/domain/log-list';
+import type { LogListItem, LogListRow } from '@/domain/log-list';
 import { formatCount } from '@/domain/number-format';
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
 import { useSubmit } from '@/hooks/use-submit';
 import { createStylesHook, RADII, SCREEN_GUTTER, SPACING } from '@/theme';
 
+import { ListHeading } from './ListHeading';
 import { LogRow } from './LogRow';
 import { SwipeToDelete } from './SwipeToDelete';
 
 /** Positions are kept by offset: an anchor row would scroll the header when the calendar's day changes. */
 const DISABLED_POSITION_ANCHOR = { disabled: true };
-
-function MonthHeading({ heading }: { heading: LogListHeading }): ReactElement {
-  return (
-    <View style={useStyles().heading}>
-      <SectionHeading title={formatDate(heading.date, 'MMMM yyyy')} />
-      <AppText variant="caption" color="textMuted">
-        {formatCount(heading.netWords, 'word')}
-      </AppText>
-    </View>
-  );
-}
 
 interface LogCellProps {
   row: LogListRow;
@@ -91,7 +79,11 @@ export function LogList({ items, header, footer, onEdit }: LogListProps): ReactE
       onScrollBeginDrag={() => setOpenLogId(null)}
       renderItem={({ item, index }) =>
         item.type === 'heading' ? (
-          <MonthHeading heading={item} />
+          <ListHeading
+            title={formatDate(item.date, 'MMMM yyyy')}
+            caption={formatCount(item.netWords, 'word')}
+            style={styles.heading}
+          />
         ) : (
           // The key keeps a recycled cell from inheriting the swipe state of another log.
           <LogCell
@@ -112,15 +104,7 @@ export function LogList({ items, header, footer, onEdit }: LogListProps): ReactE
 const useStyles = createStylesHook((colors) => ({
   header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingHorizontal: SCREEN_GUTTER },
   footer: { gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SCREEN_GUTTER },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    paddingTop: SPACING.xl,
-    paddingBottom: SPACING.sm,
-    paddingHorizontal: SCREEN_GUTTER,
-  },
+  heading: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm, paddingHorizontal: SCREEN_GUTTER },
   cell: {
     overflow: 'hidden',
     marginHorizontal: SCREEN_GUTTER,

@@ -1,4 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { StatGrid, StatTile } from '@/components/ui/StatTile';
 import { formatCount, formatNumber, pluralizeNoun } from '@/domain/number-format';
@@ -6,24 +7,6 @@ import { calculateWritingStatistics } from '@/domain/writing-statistics';
 import { useToday } from '@/hooks/use-app';
 
 import type { HistoryViewProps } from './history-view-props';
-
-function CountTile({
-  label,
-  count,
-  noun,
-}: {
-  label: string;
-  count: number | null;
-  noun: string;
-}): ReactElement {
-  return (
-    <StatTile
-      label={label}
-      value={count === null ? '—' : formatNumber(count)}
-      unit={pluralizeNoun(count ?? 0, noun)}
-    />
-  );
-}
 
 export function WritingStats({
   projectState: { logs, progress },
@@ -34,28 +17,24 @@ export function WritingStats({
     () => calculateWritingStatistics(dailyHistory, logs, today),
     [dailyHistory, logs, today],
   );
+  const { bestDayWords, longestStreakDays } = progress;
+  const tiles = [
+    { label: 'Average', count: averageWords, unit: 'per writing day' },
+    { label: 'Best day', count: bestDayWords, unit: pluralizeNoun(bestDayWords ?? 0, 'word') },
+    { label: 'Longest streak', count: longestStreakDays, unit: pluralizeNoun(longestStreakDays, 'day') },
+    { label: 'Goal met', count: goalMetDayCount, unit: `of ${formatCount(goalDayCount, 'day')}` },
+    { label: 'Added', count: addedWords, unit: pluralizeNoun(addedWords, 'word') },
+    { label: 'Cut', count: cutWords, unit: pluralizeNoun(cutWords, 'word') },
+  ];
   return (
-    <>
-      <StatGrid>
-        <StatTile
-          label="Average"
-          value={averageWords === null ? '—' : formatNumber(averageWords)}
-          unit="per writing day"
-        />
-        <CountTile label="Best day" count={progress.bestDayWords} noun="word" />
-      </StatGrid>
-      <StatGrid>
-        <CountTile label="Longest streak" count={progress.longestStreakDays} noun="day" />
-        <StatTile
-          label="Goal met"
-          value={formatNumber(goalMetDayCount)}
-          unit={`of ${formatCount(goalDayCount, 'day')}`}
-        />
-      </StatGrid>
-      <StatGrid>
-        <CountTile label="Added" count={addedWords} noun="word" />
-        <CountTile label="Cut" count={cutWords} noun="word" />
-      </StatGrid>
-    </>
+    <StatGrid>
+      {tiles.map(({ label, count, unit }) => (
+        <View key={label} style={styles.column}>
+          <StatTile label={label} value={count === null ? '—' : formatNumber(count)} unit={unit} />
+        </View>
+      ))}
+    </StatGrid>
   );
 }
+
+const styles = StyleSheet.create({ column: { flexGrow: 1, minWidth: '47%' } });

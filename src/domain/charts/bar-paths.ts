@@ -6,6 +6,7 @@ const MAX_BAR_WIDTH = 24;
 const MAX_CORNER_RADIUS = 4;
 /** Keeps a small log, or logs that sum to 0, visible. */
 const MIN_BAR_HEIGHT = 1.5;
+const MAX_GOAL_STEP_RATIO = 0.2;
 
 /** SVG path strings. One path holds all bars of a kind, so the node count does not depend on the range. */
 export interface BarPaths {
@@ -17,7 +18,7 @@ export interface BarPaths {
   dayOffBands: string;
 }
 
-export function getBucketEdges(bucket: Bucket, frame: ChartFrame): { left: number; right: number } {
+function getBucketEdges(bucket: Bucket, frame: ChartFrame): { left: number; right: number } {
   return { left: getDayX(frame, bucket.dayIndex), right: getDayX(frame, bucket.dayIndex + bucket.dayCount) };
 }
 
@@ -37,17 +38,20 @@ function buildBarPath(bucket: Bucket, frame: ChartFrame): string {
   );
 }
 
-/** Returns a step line with a gap at each bucket that has no goal. */
+/** Returns a step line, with a gap at a bucket without a goal and at a large step, as to a partial week. */
 function buildGoalLine(buckets: readonly Bucket[], frame: ChartFrame): string {
-  return buckets
-    .map((bucket, index) => {
-      if (bucket.goalWords === null) return '';
+  let previousY = Infinity;
+  let path = '';
+  for (const bucket of buckets) {
+    const y = bucket.goalWords === null ? Infinity : getValueY(frame, bucket.goalWords);
+    if (y !== Infinity) {
       const { left, right } = getBucketEdges(bucket, frame);
-      const y = getValueY(frame, bucket.goalWords);
-      const hasPreviousGoal = (buckets[index - 1]?.goalWords ?? null) !== null;
-      return `${hasPreviousGoal ? `V${y}` : `M${left} ${y}`}H${right}`;
-    })
-    .join('');
+      const isConnected = Math.abs(y - previousY) <= frame.height * MAX_GOAL_STEP_RATIO;
+      path += `${isConnected ? `V${y}` : `M${left} ${y}`}H${right}`;
+    }
+    previousY = y;
+  }
+  return path;
 }
 
 export function buildBarPaths(buckets: readonly Bucket[], frame: ChartFrame): BarPaths {

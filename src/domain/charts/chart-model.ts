@@ -1,5 +1,5 @@
 import type { DailyHistoryEntry } from '../history';
-import { countDaysInRange, toEpochDay, type IsoWeekday, type LocalDate } from '../local-date';
+import { countDaysInRange, toEpochDay, type IsoWeekday } from '../local-date';
 import { getBucketUnit, groupDays, type Bucket, type BucketUnit } from './buckets';
 import type { ChartHistory } from './chart-history';
 import type { ChartRange } from './ranges';
@@ -29,13 +29,12 @@ export interface ChartModel {
   totalAxis: ValueAxis;
 }
 
-function buildBarAxis(buckets: readonly Bucket[], today: LocalDate): ValueAxis {
+function buildBarAxis(buckets: readonly Bucket[]): ValueAxis {
   const netWordCounts = buckets.map(({ netWords }) => netWords);
   const goals = buckets.map(({ goalWords }) => goalWords).filter((goal) => goal !== null);
   const medianGoal = [...goals].sort((first, second) => first - second)[Math.floor(goals.length / 2)] ?? 0;
-  const currentGoal = buckets.find(({ endDate }) => endDate >= today)?.goalWords ?? 0;
   const maxVisibleGoal = MAX_GOAL_RATIO * Math.max(medianGoal, ...netWordCounts);
-  const maxValue = Math.max(currentGoal, ...netWordCounts, Math.min(maxVisibleGoal, Math.max(0, ...goals)));
+  const maxValue = Math.max(...netWordCounts, Math.min(maxVisibleGoal, Math.max(0, ...goals)));
   return buildValueAxis([0, ...netWordCounts, Math.ceil(maxValue * BAR_AXIS_PADDING_RATIO)]);
 }
 
@@ -76,7 +75,7 @@ export function buildChartModel(history: ChartHistory, range: ChartRange, weekSt
     firstForecastIndex: Math.max(0, todayIndex),
     unit,
     buckets,
-    barAxis: buildBarAxis(buckets, history.today),
+    barAxis: buildBarAxis(buckets),
     totalAxis: buildTotalAxis(range, days, forecastTotals),
   };
 }

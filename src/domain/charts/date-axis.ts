@@ -1,4 +1,4 @@
-import { formatDate, formatShortDate } from '../date-format';
+import { formatDate } from '../date-format';
 import { listDatesInRange, toEpochDay, type LocalDate } from '../local-date';
 import type { ChartModel } from './chart-model';
 import { getDayX, type ChartFrame } from './scale';
@@ -22,8 +22,7 @@ function listLabelDates({ history, range }: ChartModel): LocalDate[] {
 function formatLabel(date: LocalDate, { history, range, unit }: ChartModel): string {
   if (range.kind === 'week') return formatDate(date, 'EEE');
   if (date === history.today) return 'Today';
-  if (range.kind === 'month') return formatDate(date, 'd MMM');
-  return unit === 'day' ? formatShortDate(date, history.today) : formatDate(date, 'MMM yyyy');
+  return formatDate(date, unit === 'day' ? 'd MMM' : 'MMM yyyy');
 }
 
 /** Centres each label on its day within the frame, and omits one that would overlap a more important label. */

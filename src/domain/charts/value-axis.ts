@@ -33,9 +33,11 @@ function formatTickLabel(value: number): string {
 
 /** Returns an axis that spans `values`, with at most five ticks at round values. */
 export function buildValueAxis(values: readonly number[]): ValueAxis {
-  const minValue = values.reduce((min, value) => (value < min ? value : min), values[0] ?? 0);
-  const maxValue = values.reduce((max, value) => (value > max ? value : max), minValue + 1);
-  const step = getTickStep({ minValue, maxValue });
+  const smallestValue = values.reduce((min, value) => (value < min ? value : min), values[0] ?? 0);
+  const maxValue = values.reduce((max, value) => (value > max ? value : max), smallestValue + 1);
+  const step = getTickStep({ minValue: smallestValue, maxValue });
+  // A positive range starts on a tick, which serves as the baseline.
+  const minValue = smallestValue > 0 ? Math.floor(smallestValue / step) * step : smallestValue;
   const ticks: AxisTick[] = [];
   // Adding 0 converts -0 to 0.
   for (let value = Math.ceil(minValue / step) * step + 0; value <= maxValue; value += step)
