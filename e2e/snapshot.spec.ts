@@ -48,7 +48,7 @@ test.describe('at pixel ratio 1', () => {
     const exportCard = page.getByTestId('export-card');
     const titleBox = await exportCard.getByText(/^W+$/).boundingBox();
     const captionBox = await exportCard.getByText(/^塩+$/).boundingBox();
-    const { y: cardTop } = await exportCard.boundingBox();
+    const { y: cardTop } = await exportCard.locator('> div').boundingBox();
     expect(titleBox.y - cardTop).toBeGreaterThanOrEqual(250);
     expect(captionBox.y + captionBox.height - cardTop).toBeLessThanOrEqual(1920 - 250);
   });

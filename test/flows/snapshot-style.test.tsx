@@ -74,7 +74,7 @@ test('a caption over 100 characters stays in the field with a message, and the c
   expect(getExportedTexts()).toContain('🎉'.repeat(100));
 });
 
-test('the keyboard replaces the export buttons and leaves the preview', async () => {
+test('while the keyboard is open the preview is visible and the export buttons are hidden', async () => {
   await renderSnapshotEditor();
   const emitKeyboardEvent = (eventName) =>
     act(async () => DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 508, height: 336 } }));

@@ -1,18 +1,25 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { calculateContrastRatio } from '@/domain/color-contrast';
 import { buildCardPalette } from '@/domain/snapshot/palette';
 import { findAccentIndex, SNAPSHOT_THEMES } from '@/domain/snapshot/themes';
-import { useTheme } from '@/theme';
+import { SPACING, useTheme } from '@/theme';
 
 import { ColorPicker } from './ColorPicker';
 import { Swatch, SwatchGroup } from './Swatch';
 import type { StyleEditor } from './use-snapshot-style';
 
-export function AccentPicker({ style, updateStyle }: StyleEditor): ReactElement {
+interface AccentPickerProps extends StyleEditor {
+  /** Called once the opened colour picker is laid out, with this component's vertical offset in its parent. */
+  onExpand: (offset: number) => void;
+}
+
+export function AccentPicker({ style, updateStyle, onExpand }: AccentPickerProps): ReactElement {
   const { colors } = useTheme();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const wasPickerOpenRef = useRef(false);
   const { themeId, accentHex } = style;
   const { accents, isDark } = SNAPSHOT_THEMES[themeId];
   const accentIndex = isPickerOpen ? -1 : findAccentIndex(themeId, accentHex);
@@ -25,8 +32,13 @@ export function AccentPicker({ style, updateStyle }: StyleEditor): ReactElement 
     updateStyle((currentStyle) => ({ ...currentStyle, accentHex: colorHex }));
   }
 
+  function handleLayout(event: LayoutChangeEvent): void {
+    if (isPickerOpen && !wasPickerOpenRef.current) onExpand(event.nativeEvent.layout.y);
+    wasPickerOpenRef.current = isPickerOpen;
+  }
+
   return (
-    <>
+    <View style={styles.container} onLayout={handleLayout}>
       <SwatchGroup label="Accent colour">
         {accents.map(({ name, colorHex }, index) => (
           <Swatch
@@ -59,6 +71,8 @@ export function AccentPicker({ style, updateStyle }: StyleEditor): ReactElement 
           onDone={() => setIsPickerOpen(false)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { gap: SPACING.sm } });

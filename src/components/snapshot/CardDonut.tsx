@@ -43,7 +43,8 @@ export function CardDonut(): ReactElement {
     <View>
       <DonutGlow />
       <Donut
-        size={size * unit}
+        // react-native-svg truncates its size to whole points, which would clip the ring.
+        size={Math.floor(size * unit)}
         strokeWidth={size * 0.08 * unit}
         writtenFraction={writtenFraction}
         arcColor={palette.accent}

@@ -17,5 +17,5 @@ export function ExportCard({ card, ref }: { card: CardModel; ref: Ref<View> }): 
 
 const styles = StyleSheet.create({
   // A capture ignores the clip of an ancestor, whereas an opacity of 0 can produce a blank image.
-  clip: { position: 'absolute', top: -1, left: -1, width: 1, height: 1, overflow: 'hidden' },
+  clip: { position: 'absolute', top: 0, left: 0, width: 0, height: 0, overflow: 'hidden' },
 });

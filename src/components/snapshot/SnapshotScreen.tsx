@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ProjectProps } from '@/components/shell/ProjectRoute';
 import { IconButton } from '@/components/ui/IconButton';
@@ -27,25 +27,22 @@ export function SnapshotScreen({ projectState }: ProjectProps): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isPreviewLarge, setIsPreviewLarge] = useState(false);
 
-  function togglePreviewSize(): void {
-    Keyboard.dismiss();
-    setIsPreviewLarge(!isPreviewLarge);
-  }
-
   return (
     <Screen avoidsKeyboard footer={!isKeyboardVisible && <ExportActions {...snapshotExport} />}>
       <Stack.Screen options={SCREEN_OPTIONS} />
-      <ScreenHeader
-        title="Snapshot"
-        action={
-          <IconButton
-            icon="maximize"
-            label="Large preview"
-            isChecked={isPreviewLarge}
-            onPress={togglePreviewSize}
-          />
-        }
-      />
+      {!isKeyboardVisible && (
+        <ScreenHeader
+          title="Snapshot"
+          action={
+            <IconButton
+              icon="maximize"
+              label="Large preview"
+              isChecked={isPreviewLarge}
+              onPress={() => setIsPreviewLarge(!isPreviewLarge)}
+            />
+          }
+        />
+      )}
       <CardPreview card={card} />
       <View
         style={[
@@ -63,6 +60,6 @@ export function SnapshotScreen({ projectState }: ProjectProps): ReactElement {
 const styles = StyleSheet.create({
   controls: { flex: 1.15 },
   // The height of one field and its error; the preview gets the rest of the space above the keyboard.
-  keyboardControls: { height: 104 },
+  keyboardControls: { height: 88 },
   hidden: { display: 'none' },
 });

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip, ChipGroup } from '@/components/ui/Chip';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScreenScrollView, type ScrollHandle } from '@/components/ui/ScreenScrollView';
 import { SegmentedControl, type LabeledOption } from '@/components/ui/SegmentedControl';
 import { SNAPSHOT_FIELDS, type SnapshotField, type SnapshotFormat } from '@/domain/entities';
 import { toggleField } from '@/domain/snapshot/style';
@@ -30,8 +30,9 @@ const FIELD_LABELS: Record<SnapshotField, string> = {
 
 export function StyleControls(editor: StyleEditor): ReactElement {
   const { style, updateStyle } = editor;
+  const scrollViewRef = useRef<ScrollHandle>(null);
   return (
-    <ScreenScrollView contentContainerStyle={styles.content}>
+    <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
       <SegmentedControl
         label="Format"
         options={FORMAT_OPTIONS}
@@ -39,25 +40,22 @@ export function StyleControls(editor: StyleEditor): ReactElement {
         onChange={(format) => updateStyle((currentStyle) => ({ ...currentStyle, format }))}
       />
       <ThemePicker {...editor} />
-      <AccentPicker {...editor} />
+      <AccentPicker {...editor} onExpand={(offset) => scrollViewRef.current?.scrollToOffset(offset)} />
       <ChipGroup label="Show on the card" role="group">
-        {SNAPSHOT_FIELDS.map((field) => {
-          const isShown = style.showFields.includes(field);
-          return (
-            <Chip
-              key={field}
-              role="checkbox"
-              label={FIELD_LABELS[field]}
-              icon={isShown ? 'check' : 'plus'}
-              isSelected={isShown}
-              onPress={() => updateStyle((currentStyle) => toggleField(currentStyle, field))}
-            />
-          );
-        })}
+        {SNAPSHOT_FIELDS.map((field) => (
+          <Chip
+            key={field}
+            role="checkbox"
+            label={FIELD_LABELS[field]}
+            isSelected={style.showFields.includes(field)}
+            onPress={() => updateStyle((currentStyle) => toggleField(currentStyle, field))}
+          />
+        ))}
       </ChipGroup>
       <CaptionField {...editor} />
     </ScreenScrollView>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.sm, paddingBottom: SPACING.md } });
+// The bottom padding leaves room for the caption's error above the keyboard.
+const styles = StyleSheet.create({ content: { gap: SPACING.sm, paddingBottom: SPACING.xxxl } });

@@ -4,10 +4,9 @@ import { AppState } from 'react-native';
 import type { SnapshotStyle } from '@/domain/entities';
 import { createDefaultStyle } from '@/domain/snapshot/style';
 import { useAppStore, useServices, useShowToast } from '@/hooks/use-app';
+import { SAVE_FAILURE_MESSAGE } from '@/hooks/use-submit';
 import type { ProjectState } from '@/stores/app-state';
 import { createSnapshotStyleWriter } from '@/stores/snapshot-style-writer';
-
-const SAVE_FAILURE_MESSAGE = "Couldn't save, try again";
 
 export interface StyleEditor {
   style: SnapshotStyle;
