@@ -11,7 +11,7 @@ import type { AppStore } from './app-store';
 import { buildProjectEditChanges } from './project-actions';
 import { runInTimeSlices, type ProgressListener } from './spreadsheet-task';
 
-export interface HistoryImportRequest {
+interface HistoryImportRequest {
   projectId: string;
   history: ParsedHistory;
   choices: ImportChoices;

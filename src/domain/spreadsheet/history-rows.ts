@@ -8,7 +8,7 @@ import type { CountMode, DateOrder, HistoryCsvOptions, HistoryRow, InvalidRow } 
 import { processInBatches, type IncrementalTask } from './incremental-task';
 import { formatExcerpt, truncateText } from './text-cell';
 
-export interface DatedEntry {
+interface DatedEntry {
   lineNumber: number;
   date: LocalDate;
   secondOfDay: number;

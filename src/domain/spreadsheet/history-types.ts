@@ -45,7 +45,7 @@ export interface ParsedHistory {
   truncatedNoteCount: number;
 }
 
-export interface HistoryChoice {
+interface HistoryChoice {
   label: string;
   detail: string;
   /** The options to add to the next call. */
@@ -61,7 +61,7 @@ export interface AmbiguousHistory {
   choices: HistoryChoice[];
 }
 
-export interface InvalidHistory {
+interface InvalidHistory {
   status: 'invalid';
   message: string;
 }
