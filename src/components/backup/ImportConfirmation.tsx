@@ -43,7 +43,7 @@ export function ImportConfirmation({
       <AppText color="textMuted">
         {preview.replaced
           ? 'This replaces all your projects and settings. What you have now is saved first, and Settings can restore it.'
-          : 'This brings back its projects and settings.'}
+          : 'This brings back your projects, logs and settings.'}
       </AppText>
       <DataSummaryCard
         title={
