@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 
-import type { ProjectData, WordLog } from '../entities';
+import type { ProjectData } from '../entities';
 import type { LocalDate } from '../local-date';
+import { compareLogs } from '../log-list';
 
 import { processInBatches, runSubtask, type IncrementalTask } from './incremental-task';
 import { FORMULA_PREFIX } from './text-cell';
@@ -22,12 +23,6 @@ function getUniqueTitle(title: string, usedTitles: ReadonlySet<string>): string 
   let uniqueTitle = title;
   for (let number = 2; usedTitles.has(uniqueTitle); number += 1) uniqueTitle = `${title} (${number})`;
   return uniqueTitle;
-}
-
-function compareLogs(first: WordLog, second: WordLog): number {
-  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
-  if (first.createdAt === second.createdAt) return 0;
-  return first.createdAt < second.createdAt ? -1 : 1;
 }
 
 /** Serializes the logs of `projects`, each project in date order. */
