@@ -3,7 +3,7 @@ import type { WordLog } from './entities';
 import type { LocalDate } from './local-date';
 import { formatCount, formatNumber } from './number-format';
 
-export interface LogListHeading {
+interface LogListHeading {
   type: 'heading';
   /** Any date in the month. */
   date: LocalDate;

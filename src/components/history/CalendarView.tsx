@@ -18,9 +18,8 @@ import { ListHeading } from './ListHeading';
 import { LogList } from './LogList';
 import { WritingStats } from './WritingStats';
 
-const CARD_PADDING = SPACING.xs;
-/** Seven touch targets, with the card's padding and border. */
-const MIN_CARD_WIDTH = 7 * TOUCH_TARGET_SIZE + 2 * (CARD_PADDING + 1);
+/** Seven touch targets and the card's border. On a narrow screen the card extends into the gutter to fit them. */
+const MIN_CARD_WIDTH = 7 * TOUCH_TARGET_SIZE + 2;
 
 interface CalendarViewProps extends HistoryViewProps {
   /** Undefined when the project accepts no new logs. */
@@ -32,7 +31,7 @@ export function CalendarView(props: CalendarViewProps): ReactElement {
   const { projectState, dailyHistory, logRows, onEditLog, onAddLog } = props;
   const { startDate, deadline } = projectState.project;
   const today = useToday();
-  const cardMargin = Math.min(0, (useWindowDimensions().width - MIN_CARD_WIDTH) / 2 - SCREEN_GUTTER);
+  const spareMargin = (useWindowDimensions().width - MIN_CARD_WIDTH) / 2 - SCREEN_GUTTER;
   const historyEndDate = dailyHistory.at(-1)?.date ?? deadline;
   const [month, setMonth] = useState(clampDate(today, startDate, historyEndDate));
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
@@ -59,7 +58,12 @@ export function CalendarView(props: CalendarViewProps): ReactElement {
 
   const header = (
     <>
-      <Card style={[styles.card, { marginHorizontal: cardMargin }]}>
+      <Card
+        style={[
+          styles.card,
+          spareMargin < SPACING.xs && { marginHorizontal: spareMargin, paddingHorizontal: 0 },
+        ]}
+      >
         <MonthGrid
           month={month}
           minDate={startDate}
@@ -113,7 +117,7 @@ export function CalendarView(props: CalendarViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: CARD_PADDING },
+  card: { padding: SPACING.xs },
   legend: { alignItems: 'center', padding: SPACING.sm, paddingBottom: SPACING.md },
   rowsHeading: { paddingBottom: SPACING.sm },
 });

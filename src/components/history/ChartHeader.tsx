@@ -14,6 +14,11 @@ interface ChartHeaderProps {
   readout: Readout | null;
 }
 
+/** No-break spaces keep each label on the line of its number. */
+function joinDetails(details: readonly string[]): string {
+  return details.map((detail) => detail.replaceAll(' ', '\u00A0')).join(' · ');
+}
+
 export function ChartHeader({ title, caption, legend, readout }: ChartHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
@@ -31,7 +36,7 @@ export function ChartHeader({ title, caption, legend, readout }: ChartHeaderProp
           </AppText>
         )}
       </View>
-      {readout ? <AppText variant="caption">{readout.details.join(' · ')}</AppText> : legend}
+      {readout ? <AppText variant="caption">{joinDetails(readout.details)}</AppText> : legend}
     </View>
   );
 }

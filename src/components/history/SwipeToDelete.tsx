@@ -61,8 +61,9 @@ export function SwipeToDelete({
             <View style={styles.action}>
               {isActionVisible && (
                 <Pressable
-                  role="button"
-                  aria-label="Delete log"
+                  // This Pressable passes its props straight to a native view, which ignores `aria-label`.
+                  accessibilityRole="button"
+                  accessibilityLabel="Delete log"
                   onPress={onDelete}
                   style={({ pressed }) => [styles.button, pressed && styles.pressedButton]}
                 >

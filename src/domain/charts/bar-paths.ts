@@ -7,6 +7,8 @@ const MAX_CORNER_RADIUS = 4;
 /** Keeps a small log, or logs that sum to 0, visible. */
 const MIN_BAR_HEIGHT = 1.5;
 const MAX_GOAL_STEP_RATIO = 0.2;
+/** Narrower steps blur the dashes of the goal line, so it slopes instead. */
+const MIN_STEP_WIDTH = 6;
 
 /** SVG path strings. One path holds all bars of a kind, so the node count does not depend on the range. */
 export interface BarPaths {
@@ -47,7 +49,8 @@ function buildGoalLine(buckets: readonly Bucket[], frame: ChartFrame): string {
     if (y !== Infinity) {
       const { left, right } = getBucketEdges(bucket, frame);
       const isConnected = Math.abs(y - previousY) <= frame.height * MAX_GOAL_STEP_RATIO;
-      path += `${isConnected ? `V${y}` : `M${left} ${y}`}H${right}`;
+      const connector = right - left < MIN_STEP_WIDTH ? `L${right} ${y}` : `V${y}H${right}`;
+      path += isConnected ? connector : `M${left} ${y}H${right}`;
     }
     previousY = y;
   }
