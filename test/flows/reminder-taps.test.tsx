@@ -12,7 +12,6 @@ const data = { projects: [buildProject(), buildProject({ id: 'project-2', title:
 
 async function tapReminder({ reminders }, path) {
   await act(async () => reminders.simulateTap(path));
-  await advanceTimers(0);
   await advanceTimers();
 }
 
@@ -26,13 +25,12 @@ it('opens the Log sheet above home on a cold start', async () => {
   const reminders = createFakeReminders();
   reminders.simulateTap(LOG_PATH);
   const { storage } = await renderApp({ data, services: { reminders } });
-  await advanceTimers();
   await saveLogAndGoBack();
   expect(storage.getData().logs).toMatchObject([{ projectId: 'project-1', delta: 500 }]);
   expect(screen).toHavePathname('/');
 });
 
-it.each(['/', '/settings', '/projects/project-1', '/projects/project-2'])(
+it.each(['/', '/settings', '/projects/project-1', '/projects/project-2?sheet=log'])(
   'opens the Log sheet above home from %s',
   async (path) => {
     const services = await renderApp({ data, path });

@@ -1,9 +1,9 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildCatchUpPlan, buildLog, buildProject } from '../support/builders';
 import { enterText, pressButton } from '../support/interactions';
 import { readWidgetState } from '../support/read-widget-state';
-import { renderApp } from '../support/render-app';
+import { advanceTimers, renderApp } from '../support/render-app';
 
 const path = '/projects/project-1';
 const TEN_DAYS = { startDate: '2027-01-18', endDate: '2027-01-27' };
@@ -78,6 +78,16 @@ describe('Take time off', () => {
     await addJanuaryRange(4, 10);
     expect(screen.getByText('Leave at least one writing day before the deadline.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save time off' })).toBeDisabled();
+  });
+
+  it('asks before it discards unsaved ranges', async () => {
+    await renderProject();
+    await pressButton('Take time off');
+    await addJanuaryRange(18, 27);
+    fireEvent(screen.getByLabelText('Time off'), 'accessibilityEscape');
+    await advanceTimers();
+    // In the element tree, the dialog is inside the screen that the sheet hides.
+    expect(screen.getByText('Discard changes?', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   it('keeps the ranges after a failed write', async () => {
