@@ -29,7 +29,7 @@ export function useAxisMetrics({ barAxis, totalAxis }: ChartModel): AxisMetrics 
   return {
     characterWidth,
     lineHeight: LINE_HEIGHT * fontScale,
-    valueAxisWidth: (labelLength + 0.5) * characterWidth,
+    valueAxisWidth: Math.ceil((labelLength + 0.5) * characterWidth),
   };
 }
 

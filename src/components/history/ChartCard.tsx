@@ -70,7 +70,7 @@ export function ChartCard(props: ChartCardProps): ReactElement {
           aria-valuetext={readout ? joinReadout(readout) : `No ${model.unit} selected`}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
-          onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}
+          onLayout={(event) => setChartWidth(Math.floor(event.nativeEvent.layout.width))}
           style={[styles.chart, { height: PLOT_HEIGHT + 2 * PLOT_INSET + lineHeight }]}
         >
           {plotWidth > 0 && (

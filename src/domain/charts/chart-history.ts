@@ -54,14 +54,16 @@ export function buildChartHistory(
   const lastDay = dailyHistory.at(-1);
   if (!lastDay) throw new RangeError(`dailyHistory is empty for startDate ${startDate}`);
 
-  const forecastFinishDate = calculateForecast(input)?.finishDate ?? null;
+  const forecast = project.status === 'archived' ? null : calculateForecast(input);
+  const forecastFinishDate = forecast?.finishDate ?? null;
   const maxExtensionDays = Math.ceil(dailyHistory.length * MAX_FORECAST_EXTENSION_RATIO);
   const maxEndDate = addDaysToDate(getLaterDate(lastDay.date, today), maxExtensionDays);
   const endDate = clampDate(forecastFinishDate ?? lastDay.date, lastDay.date, maxEndDate);
   const days = dailyHistory.concat(listDaysAfter(lastDay, endDate, input));
 
   const todayTotal = days[toEpochDay(today) - toEpochDay(startDate)]?.writtenWords ?? 0;
-  const forecastTotals = buildForecastSeries(input, endDate).map(({ writtenWords }, index) =>
+  const forecastSeries = forecast ? buildForecastSeries(input, endDate) : [];
+  const forecastTotals = forecastSeries.map(({ writtenWords }, index) =>
     index === 0 ? todayTotal : writtenWords,
   );
   return { startDate, endDate, days, today, deadline, forecastFinishDate, forecastTotals };

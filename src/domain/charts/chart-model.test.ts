@@ -99,6 +99,11 @@ describe('forecast', () => {
     expect(buildTestModel({ logs: [buildLog('2027-01-04', 1_000)] }).forecastTotals).toEqual([]);
   });
 
+  test('is absent for an archived project', () => {
+    const project = buildProject({ status: 'archived' });
+    expect(buildTestModel({ ...buildSteadyInput(900), project }).forecastTotals).toEqual([]);
+  });
+
   test('extends the range to a finish date after the deadline', () => {
     const { range, forecastTotals } = buildTestModel(buildSteadyInput(900));
     expect([range.endDate, forecastTotals.at(-1)]).toEqual(['2027-02-28', 50_000]);
