@@ -34,6 +34,7 @@ export function createDeviceWidgetBridge(): WidgetBridge {
   return {
     async writeState(stateJson) {
       // `File.write` is not atomic, so the contents are complete before they get the name that widgets read.
+      // `move` deletes the old file first; the redraw corrects a widget that reads in that interval.
       const temporaryFile = getFile(`${WIDGET_STATE_FILE_NAME}.tmp`);
       temporaryFile.write(stateJson);
       await temporaryFile.move(getFile(WIDGET_STATE_FILE_NAME), { overwrite: true });
