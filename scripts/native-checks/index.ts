@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { registerAndroidPermissionChecks } from './android-permission-checks';
 import { registerAndroidProjectChecks } from './android-project-checks';
 import { registerAndroidResourceChecks } from './android-resource-checks';
 import { registerIosProjectChecks } from './ios-project-checks';
@@ -15,6 +16,7 @@ process.on('exit', () => rmSync(temporaryDirectory, { recursive: true }));
 runPrebuild(temporaryDirectory);
 registerIosProjectChecks(temporaryDirectory);
 registerAndroidProjectChecks(temporaryDirectory);
+registerAndroidPermissionChecks(temporaryDirectory);
 registerAndroidResourceChecks();
 registerSwiftChecks(temporaryDirectory);
 registerKotlinChecks(temporaryDirectory);

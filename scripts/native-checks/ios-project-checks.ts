@@ -6,6 +6,7 @@ import plist from '@expo/plist';
 import { APP_URL_SCHEME } from '@/domain/route-paths';
 import { WIDGET_APP_GROUP } from '@/domain/widget-types';
 
+import { ROOT_DIRECTORY } from '../expo-cli';
 import { assertIncludes, findCaptures, readText } from './source-files';
 
 const APP_GROUP_ENTITLEMENTS = { 'com.apple.security.application-groups': [WIDGET_APP_GROUP] };
@@ -50,11 +51,24 @@ export function registerIosProjectChecks(prebuildDirectory: string): void {
       assertIncludes(JSON.stringify(readPlist('Inkpace/Info.plist').CFBundleURLTypes), `"${APP_URL_SCHEME}"`);
     });
 
-    void it('can add photos but not read them', () => {
+    // App Store Connect rejects a binary that links photo-reading code without the second key (ITMS-90683).
+    void it('declares both photo purpose strings', () => {
       const photoKeys = Object.keys(readPlist('Inkpace/Info.plist')).filter((key) =>
         key.startsWith('NSPhotoLibrary'),
       );
-      assert.deepEqual(photoKeys, ['NSPhotoLibraryAddUsageDescription']);
+      assert.deepEqual(photoKeys.sort(), [
+        'NSPhotoLibraryAddUsageDescription',
+        'NSPhotoLibraryUsageDescription',
+      ]);
+    });
+
+    void it('requests add-only access to photos', () => {
+      const source = readText(ROOT_DIRECTORY, 'src/services/device/photo-library.ts');
+      assertIncludes(source, 'const isWriteOnly = true;');
+      assert.deepEqual(
+        findCaptures(source, /requestPermissionsAsync\((.*?)\)/g).map(([argument]) => argument),
+        ['isWriteOnly'],
+      );
     });
 
     void it('declares no background modes', () => {
