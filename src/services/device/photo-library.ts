@@ -2,6 +2,17 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 
 import type { PhotoLibrary } from '../photo-library';
 
+/**
+ * Android finds no MIME type for a URI whose file name has unescaped punctuation such as an apostrophe,
+ * and MediaStore then rejects the file.
+ */
+function escapeFileName(fileUri: string): string {
+  return fileUri.replace(
+    /[!$&'+,;=@~](?=[^/]*$)/g,
+    (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`,
+  );
+}
+
 export function createDevicePhotoLibrary(): PhotoLibrary {
   return {
     async requestPermission() {
@@ -10,7 +21,7 @@ export function createDevicePhotoLibrary(): PhotoLibrary {
     },
     async saveImage(fileUri) {
       // Passing an album would require read access.
-      await Asset.create(fileUri);
+      await Asset.create(escapeFileName(fileUri));
     },
   };
 }
