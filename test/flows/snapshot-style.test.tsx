@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState, DeviceEventEmitter, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, KeyboardAvoidingView, Platform } from 'react-native';
 
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { advanceTimers, restartApp } from '../support/render-app';
@@ -74,17 +74,35 @@ test('a caption over 100 characters stays in the field with a message, and the c
   expect(getExportedTexts()).toContain('🎉'.repeat(100));
 });
 
-test('while the keyboard is open the preview is visible and the export buttons are hidden', async () => {
-  await renderSnapshotEditor();
-  const emitKeyboardEvent = (eventName) =>
-    act(async () => DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 508, height: 336 } }));
+describe('the keyboard', () => {
+  function emitKeyboardEvent(transition) {
+    const eventName = `keyboard${Platform.select({ ios: 'Will', android: 'Did' })}${transition}`;
+    return act(async () =>
+      DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 508, height: 336 } }),
+    );
+  }
 
-  await emitKeyboardEvent(Platform.select({ ios: 'keyboardWillShow', android: 'keyboardDidShow' }));
-  expect(screen.getByLabelText(/^Preview/)).toBeVisible();
-  expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+  test('hides the export buttons but not the preview', async () => {
+    await renderSnapshotEditor();
+    await emitKeyboardEvent('Show');
+    expect(screen.getByLabelText(/^Preview/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
 
-  await emitKeyboardEvent(Platform.select({ ios: 'keyboardWillHide', android: 'keyboardDidHide' }));
-  expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
+    await emitKeyboardEvent('Hide');
+    expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
+  });
+
+  test('does not change the offset from which the padding under the controls was calculated', async () => {
+    await renderSnapshotEditor();
+    const getKeyboardOffset = () =>
+      screen.UNSAFE_getAllByType(KeyboardAvoidingView).find(({ props }) => props.enabled).props
+        .keyboardVerticalOffset;
+    const initialOffset = getKeyboardOffset();
+
+    await emitKeyboardEvent('Show');
+    expect(getKeyboardOffset()).toBe(initialOffset);
+    await emitKeyboardEvent('Hide');
+  });
 });
 
 describe('the custom colour', () => {

@@ -16,8 +16,10 @@ export function ExportActions({
   saveSubmission,
   isPermissionDenied,
   openSettings,
-}: SnapshotExport): ReactElement {
+  isHidden,
+}: SnapshotExport & { isHidden: boolean }): ReactElement | null {
   useAnnouncement(isPermissionDenied ? PERMISSION_MESSAGE : null);
+  if (isHidden) return null;
   return (
     <>
       {isPermissionDenied && (

@@ -1,12 +1,13 @@
 import { Stack } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ProjectProps } from '@/components/shell/ProjectRoute';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
+import { MAX_FONT_SCALE } from '@/theme';
 
 import { CardPreview } from './CardPreview';
 import { ExportActions } from './ExportActions';
@@ -19,6 +20,9 @@ import { useSnapshotStyle } from './use-snapshot-style';
 // From iOS 26 a horizontal drag anywhere navigates back by default, which conflicts with the sliders.
 const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
+/** The height of one field and its error at font scale 1. The preview gets the rest of the space above the keyboard. */
+const FIELD_VIEWPORT_HEIGHT = 88;
+
 export function SnapshotScreen({ projectState }: ProjectProps): ReactElement {
   const editor = useSnapshotStyle(projectState);
   const card = useCardModel(projectState, editor.style);
@@ -26,9 +30,11 @@ export function SnapshotScreen({ projectState }: ProjectProps): ReactElement {
   const snapshotExport = useSnapshotExport(card, exportCardRef);
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isPreviewLarge, setIsPreviewLarge] = useState(false);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   return (
-    <Screen avoidsKeyboard footer={!isKeyboardVisible && <ExportActions {...snapshotExport} />}>
+    // The footer stays mounted: its keyboard offset is read once, before the render that would remove it.
+    <Screen avoidsKeyboard footer={<ExportActions {...snapshotExport} isHidden={isKeyboardVisible} />}>
       <Stack.Screen options={SCREEN_OPTIONS} />
       {!isKeyboardVisible && (
         <ScreenHeader
@@ -46,7 +52,7 @@ export function SnapshotScreen({ projectState }: ProjectProps): ReactElement {
       <CardPreview card={card} />
       <View
         style={[
-          isKeyboardVisible ? styles.keyboardControls : styles.controls,
+          isKeyboardVisible ? { height: FIELD_VIEWPORT_HEIGHT * fontScale } : styles.controls,
           isPreviewLarge && styles.hidden,
         ]}
       >
@@ -59,7 +65,5 @@ export function SnapshotScreen({ projectState }: ProjectProps): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { flex: 1.15 },
-  // The height of one field and its error; the preview gets the rest of the space above the keyboard.
-  keyboardControls: { height: 88 },
   hidden: { display: 'none' },
 });
