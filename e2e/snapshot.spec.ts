@@ -54,14 +54,23 @@ test.describe('at pixel ratio 1', () => {
   });
 });
 
-test('dragging a slider changes the custom colour', async ({ page }) => {
+async function dragLightnessSlider(page: Page, offsetX: number, offsetY: number) {
   await openApp(page, EDITOR_OPTIONS);
   await page.getByRole('radio', { name: 'Custom colour' }).click();
   const slider = page.getByRole('slider', { name: 'Lightness' });
   await slider.hover();
   const { x, y, width, height } = await slider.boundingBox();
   await page.mouse.down();
-  await page.mouse.move(x + width, y + height / 2, { steps: 5 });
+  await page.mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, { steps: 8 });
   await page.mouse.up();
+}
+
+test('dragging a slider changes the custom colour', async ({ page }) => {
+  await dragLightnessSlider(page, 130, 0);
   await expect(page.getByLabel('Hex code')).toHaveValue('#FFFFFF');
+});
+
+test('a mostly vertical drag that starts on a slider leaves the colour unchanged', async ({ page }) => {
+  await dragLightnessSlider(page, 24, -48);
+  await expect(page.getByLabel('Hex code')).toHaveValue('#FFB224');
 });

@@ -7,8 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { createStylesHook, RADII, SHADOWS, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 
 const THUMB_SIZE = 26;
-/** The horizontal distance at which a touch becomes a drag. A vertical drag scrolls the controls. */
-const DRAG_THRESHOLD = 4;
+/** A touch that first covers this distance horizontally moves the thumb; vertically, it scrolls the controls. */
+const DRAG_THRESHOLD = 8;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ColorSliderProps {
@@ -48,12 +48,10 @@ export function ColorSlider({
     Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .onStart(moveThumb)
       .onUpdate(moveThumb),
-    Gesture.Tap()
-      .runOnJS(true)
-      .maxDistance(2 * DRAG_THRESHOLD)
-      .onStart(moveThumb),
+    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(moveThumb),
   );
   // Seven stops include each primary and secondary hue.
   const getStopColor = (stopIndex: number): string => getColorAt((stopIndex * maxValue) / 6);
