@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { buildProject } from '../../../test/support/builders';
 import { buildCardChart } from './chart';
-import { calculateCardLayout } from './layout';
+import { calculateCardLayout, SQUARE_CAPTION_GAP } from './layout';
 import { collapseWhitespace } from './style';
 
 const CHART = buildCardChart({ project: buildProject(), logs: [], catchUpPlans: [], today: '2027-01-04' });
@@ -32,12 +32,25 @@ function checkEveryLayout(format, checkLayout) {
   );
 }
 
+function getColumnHeight(heights, gap) {
+  const visibleHeights = heights.filter(Boolean);
+  return visibleHeights.reduce((sum, height, index) => sum + height + (index > 0 ? gap : 0), 0);
+}
+
 test('a story keeps clear of the top and bottom 250 pixels', () => {
-  checkEveryLayout('story', ({ contentHeight }) => expect(contentHeight).toBeLessThanOrEqual(1920 - 2 * 250));
+  checkEveryLayout('story', ({ title, donutSize, chartSize, statsSize, caption, gap }) => {
+    const heights = [title?.height, donutSize, chartSize.height, statsSize.height, caption?.height];
+    expect(getColumnHeight(heights, gap)).toBeLessThanOrEqual(1920 - 2 * 250);
+  });
 });
 
 test('a square keeps a margin of 60 pixels', () => {
-  checkEveryLayout('square', ({ contentHeight }) => expect(contentHeight).toBeLessThanOrEqual(1080 - 2 * 60));
+  checkEveryLayout('square', ({ title, caption, donutSize, statsSize, gap }) => {
+    const headerHeight = getColumnHeight([title?.height, caption?.height], SQUARE_CAPTION_GAP);
+    expect(getColumnHeight([headerHeight, donutSize, statsSize.height], gap)).toBeLessThanOrEqual(
+      1080 - 2 * 60,
+    );
+  });
 });
 
 test.each(['square', 'story'])('no text shrinks the donut of a %s under 380 pixels', (format) => {

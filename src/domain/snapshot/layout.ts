@@ -29,8 +29,6 @@ export interface CardLayout {
   statsSize: Size;
   /** The vertical space between blocks. */
   gap: number;
-  /** The estimated height of all blocks and gaps. The card centres them vertically. */
-  contentHeight: number;
 }
 
 type VerticalLimits = Pick<TextLimits, 'maxHeight' | 'maxFontSize'>;
@@ -75,7 +73,6 @@ function layOutSquare(content: CardContent): CardLayout {
     chartSize: { width: CONTENT_WIDTH - donutSize - SQUARE_CHART_GAP, height: donutSize * 0.8 },
     statsSize,
     gap,
-    contentHeight: donutSize + sumBlockHeights([headerHeight, statsSize.height], gap),
   };
 }
 
@@ -92,15 +89,7 @@ function layOutStory(content: CardContent): CardLayout {
   const freeHeight = IMAGE_SIZES.story.height - 2 * STORY_PADDING - sumBlockHeights(blockHeights, minGap);
   const donutSize = Math.min(freeHeight, 760);
   const gap = minGap + Math.min(48, (freeHeight - donutSize) / blockHeights.length);
-  return {
-    title,
-    caption,
-    donutSize,
-    chartSize,
-    statsSize,
-    gap,
-    contentHeight: donutSize + sumBlockHeights(blockHeights, gap),
-  };
+  return { title, caption, donutSize, chartSize, statsSize, gap };
 }
 
 /** Sizes the text and the stats first, and gives the donut the remaining height. */
