@@ -15,13 +15,14 @@ export interface ToastState extends ToastOptions {
 /** The state of everything that is drawn above the screens. */
 export interface OverlayState {
   toast: ToastState | null;
-  openSheetCount: number;
+  /** In opening order, so the last one is on top. */
+  openSheetIds: readonly string[];
   isCelebrating: boolean;
   /** Replaces the visible toast, so that Undo always refers to the latest action. */
   showToast: (options: ToastOptions) => void;
   dismissToast: (toastId: number) => void;
-  /** Counts a sheet as open until the returned function is called. Dismisses the toast, which would cover its buttons. */
-  registerOpenSheet: () => () => void;
+  /** Lists a sheet as open until the returned function is called. Dismisses the toast, which would cover its buttons. */
+  registerOpenSheet: (sheetId: string) => () => void;
   setCelebrating: (isCelebrating: boolean) => void;
 }
 
@@ -31,16 +32,16 @@ export function createOverlayStore(): OverlayStore {
   let lastToastId = 0;
   return createStore<OverlayState>((set) => ({
     toast: null,
-    openSheetCount: 0,
+    openSheetIds: [],
     isCelebrating: false,
     showToast: (options) => {
       lastToastId += 1;
       set({ toast: { ...options, id: lastToastId } });
     },
     dismissToast: (toastId) => set(({ toast }) => ({ toast: toast?.id === toastId ? null : toast })),
-    registerOpenSheet: () => {
-      set(({ openSheetCount }) => ({ openSheetCount: openSheetCount + 1, toast: null }));
-      return () => set(({ openSheetCount }) => ({ openSheetCount: openSheetCount - 1 }));
+    registerOpenSheet: (sheetId) => {
+      set(({ openSheetIds }) => ({ openSheetIds: [...openSheetIds, sheetId], toast: null }));
+      return () => set(({ openSheetIds }) => ({ openSheetIds: openSheetIds.filter((id) => id !== sheetId) }));
     },
     setCelebrating: (isCelebrating) => set({ isCelebrating }),
   }));

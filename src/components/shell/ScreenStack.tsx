@@ -8,7 +8,7 @@ import { useTheme } from '@/theme';
 
 /** Hides `children` from screen readers while a sheet covers them. */
 function SheetUnderlay({ children }: PropsWithChildren): ReactElement {
-  const isSheetOpen = useOverlayState((state) => state.openSheetCount > 0);
+  const isSheetOpen = useOverlayState((state) => state.openSheetIds.length > 0);
   return (
     <View aria-hidden={isSheetOpen} collapsable={false} style={styles.underlay}>
       {children}
@@ -36,6 +36,7 @@ export function ScreenStack(): ReactElement {
         <Stack.Screen name="index" />
         <Stack.Screen name="new-project" options={formOptions} />
         <Stack.Screen name="projects/[projectId]/edit" options={formOptions} />
+        <Stack.Screen name="settings/import-history" options={formOptions} />
       </Stack>
     </SheetUnderlay>
   );

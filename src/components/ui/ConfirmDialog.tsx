@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { createStylesHook, RADII, SHADOWS, SPACING } from '@/theme';
@@ -34,6 +34,11 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const styles = useStyles();
   const animationType = useReducedMotion() ? 'none' : 'fade';
+  // The keyboard would cover the buttons on a short screen.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
   return (
     <Modal
       visible={isOpen}
@@ -45,7 +50,7 @@ export function ConfirmDialog({
       onRequestClose={onCancel}
     >
       <View style={styles.scrim}>
-        <View style={styles.dialog} onAccessibilityEscape={onCancel}>
+        <View style={styles.dialog} collapsable={false} onAccessibilityEscape={onCancel}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
             <AppText role="heading" variant="title">
               {title}

@@ -1,9 +1,10 @@
-import { BottomSheetBackdrop, BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import {
   useCallback,
+  useDeferredValue,
   useEffect,
-  useEffectEvent,
+  useId,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -11,15 +12,16 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayState } from '@/hooks/use-app';
 import { useLastDefined } from '@/hooks/use-last-defined';
-import { createStylesHook, RADII, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 
 import { DiscardDialog } from './ConfirmDialog';
 import { SheetContext } from './sheet-context';
+import { SheetBackdrop, SheetBackground, SheetGrabber } from './SheetChrome';
 
 interface SheetProps {
   isOpen: boolean;
@@ -29,22 +31,28 @@ interface SheetProps {
 }
 
 /** The app's only bottom sheet. It handles the keyboard, the insets and Android's Back. */
-export function Sheet({ isOpen, onClose, children }: SheetProps): ReactElement | null {
+export function Sheet(sheetProps: SheetProps): ReactElement | null {
+  const { isOpen } = sheetProps;
   // The library cannot present a modal that is still closing, so each opening mounts a new one.
   const [{ openingCount, wasOpen }, setHistory] = useState({ openingCount: 0, wasOpen: false });
   if (isOpen !== wasOpen) setHistory({ openingCount: openingCount + Number(isOpen), wasOpen: isOpen });
-  const content = useLastDefined(isOpen ? children : undefined);
-
-  if (openingCount === 0) return null;
-  return (
-    <SheetModal key={openingCount} isOpen={isOpen} onClose={onClose}>
-      {content}
-    </SheetModal>
+  const [dismissedCount, setDismissedCount] = useState(0);
+  const markDismissed = useCallback(
+    () => setDismissedCount((count) => Math.max(count, openingCount)),
+    [openingCount],
   );
+
+  if (dismissedCount === openingCount) return null;
+  return <SheetModal key={openingCount} {...sheetProps} onDismissed={markDismissed} />;
 }
 
-function SheetModal({ isOpen, onClose, children }: SheetProps): ReactElement {
-  const styles = useStyles();
+interface SheetModalProps extends SheetProps {
+  /** Called after the closing animation. */
+  onDismissed: () => void;
+}
+
+function SheetModal({ isOpen, onClose, onDismissed, children }: SheetModalProps): ReactElement {
+  const sheetId = useId();
   const insets = useSafeAreaInsets();
   const isScreenFocused = useIsFocused();
   const registerOpenSheet = useOverlayState((state) => state.registerOpenSheet);
@@ -52,65 +60,75 @@ function SheetModal({ isOpen, onClose, children }: SheetProps): ReactElement {
   const [hasOpened, setHasOpened] = useState(false);
   const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  // A save renders the new data just before it closes the sheet. Deferring skips that render,
+  // so that the closing form does not validate its input against its own result.
+  const content = useLastDefined(useDeferredValue(isOpen ? children : undefined));
 
-  // The library calls back after its closing animation, when a later opening may own `onClose`.
-  const onCloseRef = useRef<(() => void) | null>(null);
+  // The library needs stable callbacks, and calls them after closing, when a later opening may own `onClose`.
+  const openStateRef = useRef<{ onClose: () => void; hasOpened: boolean; hasUnsavedInput: boolean }>(null);
   useLayoutEffect(() => {
-    onCloseRef.current = isOpen ? onClose : null;
+    if (isOpen) openStateRef.current = { onClose, hasOpened, hasUnsavedInput };
+    return () => {
+      openStateRef.current = null;
+    };
   });
-  const closeSheet = useCallback(() => onCloseRef.current?.(), []);
+  const closeSheet = useCallback(() => openStateRef.current?.onClose(), []);
   const requestClose = useCallback(
-    () => (hasUnsavedInput ? setIsConfirmingDiscard(true) : closeSheet()),
-    [hasUnsavedInput, closeSheet],
+    () => (openStateRef.current?.hasUnsavedInput ? setIsConfirmingDiscard(true) : closeSheet()),
+    [closeSheet],
   );
-  const handleBackPress = useEffectEvent(() => {
-    requestClose();
-    return true;
-  });
 
   useEffect(() => {
     if (!isOpen) return;
     Keyboard.dismiss();
     modalRef.current?.present();
-    const unregisterSheet = registerOpenSheet();
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    const unregisterSheet = registerOpenSheet(sheetId);
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
     return () => {
       backSubscription.remove();
       unregisterSheet();
       Keyboard.dismiss();
     };
-  }, [isOpen, registerOpenSheet]);
+  }, [isOpen, sheetId, registerOpenSheet, requestClose]);
 
   // The library ignores `dismiss` before its first layout, so it is repeated when the opening finishes.
   useEffect(() => {
     if (!isOpen) modalRef.current?.dismiss();
   }, [isOpen, hasOpened]);
 
+  // Without `dismiss`, a modal that unmounts before opening or after closing leaves its content in the portal.
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    return () => modal?.dismiss();
+  }, []);
+
   // A link from a widget or a reminder can replace the screen under an open sheet.
   useEffect(() => {
     if (!isScreenFocused) closeSheet();
   }, [isScreenFocused, closeSheet]);
 
+  const handleChange = useCallback((index: number) => index >= 0 && setHasOpened(true), []);
+  const handleDismiss = useCallback(() => {
+    closeSheet();
+    onDismissed();
+  }, [closeSheet, onDismissed]);
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
+      <SheetBackdrop
         {...backdropProps}
-        style={[backdropProps.style, styles.backdrop]}
-        opacity={1}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        // Snapping to index 0 keeps the sheet open; 'none' would also drop `onPress`.
-        pressBehavior={hasUnsavedInput ? 0 : 'close'}
-        onPress={requestClose}
-        accessibilityLabel="Close"
-        accessibilityHint="Closes the sheet"
+        sheetId={sheetId}
+        // The second tap of a double tap on the opening button lands on the backdrop.
+        onPress={() => openStateRef.current?.hasOpened && requestClose()}
       />
     ),
-    [styles, hasUnsavedInput, requestClose],
+    [sheetId, requestClose],
   );
   const contextValue = useMemo(
-    () => ({ hasOpened, requestClose, setHasUnsavedInput }),
-    [hasOpened, requestClose],
+    () => ({ sheetId, hasOpened, requestClose, setHasUnsavedInput }),
+    [sheetId, hasOpened, requestClose],
   );
 
   return (
@@ -130,10 +148,10 @@ function SheetModal({ isOpen, onClose, children }: SheetProps): ReactElement {
         backdropComponent={renderBackdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetGrabber}
-        onChange={(index) => index >= 0 && setHasOpened(true)}
-        onDismiss={closeSheet}
+        onChange={handleChange}
+        onDismiss={handleDismiss}
       >
-        <SheetContext value={contextValue}>{children}</SheetContext>
+        <SheetContext value={contextValue}>{content}</SheetContext>
       </BottomSheetModal>
       <DiscardDialog
         isOpen={isConfirmingDiscard}
@@ -146,33 +164,3 @@ function SheetModal({ isOpen, onClose, children }: SheetProps): ReactElement {
     </>
   );
 }
-
-// The library's own background and handle are exposed to screen readers as sliders without a value.
-function SheetBackground(): ReactElement {
-  return <View style={useStyles().background} />;
-}
-
-function SheetGrabber(): ReactElement {
-  return <View style={useStyles().grabber} />;
-}
-
-const useStyles = createStylesHook((colors) => ({
-  backdrop: { backgroundColor: colors.scrim },
-  background: {
-    position: 'absolute',
-    inset: 0,
-    pointerEvents: 'none',
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-    backgroundColor: colors.surface,
-  },
-  grabber: {
-    alignSelf: 'center',
-    width: 36,
-    height: 5,
-    marginVertical: SPACING.sm,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.borderStrong,
-    opacity: 0.4,
-  },
-}));

@@ -1,12 +1,13 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useRef, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
+import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
 import { createStylesHook, SCREEN_GUTTER, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
-import { useSheet } from './sheet-context';
+import { useIsSheetCovered, useSheet } from './sheet-context';
 
 interface SheetContentProps {
   title: string;
@@ -23,9 +24,13 @@ export function SheetContent({
   children,
 }: PropsWithChildren<SheetContentProps>): ReactElement {
   const styles = useStyles();
-  const { requestClose } = useSheet();
+  const { sheetId, requestClose } = useSheet();
+  const isCovered = useIsSheetCovered(sheetId);
   const bottomPadding = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+  const scrollProps = useFocusedInputScroll(scrollViewRef, () => contentRef.current, footerHeight);
 
   // The library sizes the sheet by the scroll content, so the footer overlays that content's bottom padding.
   return (
@@ -33,11 +38,17 @@ export function SheetContent({
       role="dialog"
       aria-modal
       aria-label={title}
+      aria-hidden={isCovered}
+      // A flattened view has no native parent view to receive VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={requestClose}
       style={styles.container}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}>
+      <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" {...scrollProps}>
+        <View
+          ref={contentRef}
+          style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}
+        >
           <View style={styles.header}>
             <AppText role="heading" variant="title" style={styles.title}>
               {title}

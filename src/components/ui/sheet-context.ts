@@ -1,6 +1,9 @@
 import { createContext, use, useEffect } from 'react';
 
+import { useOverlayState } from '@/hooks/use-app';
+
 export interface SheetContextValue {
+  sheetId: string;
   /** True once the opening animation has finished. Focusing an input earlier races that animation. */
   hasOpened: boolean;
   /** Closes the sheet, after a confirmation if it has unsaved input. */
@@ -21,4 +24,9 @@ export function useSheet(): SheetContextValue {
 export function useSheetDiscardGuard(hasUnsavedInput: boolean): void {
   const { setHasUnsavedInput } = useSheet();
   useEffect(() => setHasUnsavedInput(hasUnsavedInput), [setHasUnsavedInput, hasUnsavedInput]);
+}
+
+/** Returns whether another sheet is open above the sheet `sheetId`. */
+export function useIsSheetCovered(sheetId: string): boolean {
+  return useOverlayState(({ openSheetIds }) => openSheetIds.slice(0, -1).includes(sheetId));
 }
