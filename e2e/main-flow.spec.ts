@@ -45,3 +45,32 @@ test('a tap on the backdrop asks before it discards a typed note', async ({ page
 
   await expect(page.getByLabel('Note')).toHaveValue('Chapter 2');
 });
+
+test('the closing Log sheet does not compare a saved total with itself', async ({ page }) => {
+  await openApp(page, { data: { projects: [buildProject()] }, path: '/projects/project-1?sheet=log' });
+  await page.getByRole('radio', { name: 'New total' }).tap();
+  await page.getByLabel('New total word count').fill('1500');
+  // The sheet is on screen for only a few frames after the save.
+  const sheetTexts = await page.getByRole('dialog').evaluateHandle((sheet) => {
+    const texts = [sheet.textContent];
+    const observer = new MutationObserver(() => texts.push(sheet.textContent));
+    observer.observe(sheet, { subtree: true, childList: true, characterData: true });
+    return texts;
+  });
+
+  await page.getByRole('button', { name: 'Save', exact: true }).tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  expect((await sheetTexts.jsonValue()).join()).not.toContain('Your total is unchanged');
+});
+
+test('Save scrolls to an error below the visible part of the project form', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 420 });
+  await openApp(page, { path: '/new-project' });
+  await page.getByLabel('Title').fill('The Salt Orchard');
+  await page.getByLabel('Target words').fill('50000');
+
+  await page.getByRole('button', { name: 'Save project' }).tap();
+
+  await expect(page.getByText('Choose a date.')).toBeInViewport({ ratio: 1 });
+});

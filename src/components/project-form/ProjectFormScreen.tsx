@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { TimeOffField } from '@/components/time-off/TimeOffField';
 import { Button } from '@/components/ui/Button';
@@ -32,6 +32,7 @@ export function ProjectFormScreen({ projectState }: { projectState?: ProjectStat
   const today = useToday();
   const storedState = projectState ?? null;
   const scrollRef = useRef<ScrollHandle>(null);
+  const scheduleOffsetRef = useRef(0);
   const [initialValues] = useState(() => createFormValues(storedState?.project ?? null, today));
   const [values, setValues] = useState(initialValues);
   const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
@@ -59,11 +60,16 @@ export function ProjectFormScreen({ projectState }: { projectState?: ProjectStat
   }
   const { submit, errorMessage } = useSubmit(saveProject, { isSingleUse: true });
 
+  function scrollToFirstError(): void {
+    const hasErrorAboveSchedule = Boolean(errors.title ?? errors.targetWords ?? errors.startingWords);
+    scrollRef.current?.scrollToOffset(hasErrorAboveSchedule ? 0 : scheduleOffsetRef.current);
+  }
+
   function handleSavePress(): void {
     Keyboard.dismiss();
     setHasAttemptedSave(true);
     if (fields && !hasErrors) submit(fields);
-    else if (errors.title ?? errors.targetWords ?? errors.startingWords) scrollRef.current?.scrollToOffset(0);
+    else scrollToFirstError();
   }
 
   return (
@@ -91,9 +97,16 @@ export function ProjectFormScreen({ projectState }: { projectState?: ProjectStat
           onChangeText={(title) => sectionProps.onChange({ title })}
         />
         <WordFields {...sectionProps} />
-        <SpanFields {...sectionProps} />
-        <WeekdayField {...sectionProps} />
-        <TimeOffField {...sectionProps} errors={errors} />
+        <View
+          style={styles.content}
+          onLayout={({ nativeEvent }) => {
+            scheduleOffsetRef.current = nativeEvent.layout.y;
+          }}
+        >
+          <SpanFields {...sectionProps} />
+          <WeekdayField {...sectionProps} />
+          <TimeOffField {...sectionProps} errors={errors} />
+        </View>
         <DailyGoalPreview fields={fields} storedState={storedState} />
         {storedState && (
           <ProjectLifecycleButtons projectState={storedState} onDeleted={leaveGuard.allowLeave} />
