@@ -1,9 +1,10 @@
-import { act, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { screen } from 'expo-router/testing-library';
 
 import { NewerSchemaError } from '@/storage/storage';
 
 import { createFakeStorage } from '../fakes/fake-storage';
+import { createFakeSystem } from '../fakes/fake-system';
+import { mockAppState } from '../support/app-foreground';
 import { buildLog, buildProject } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { advanceTimers, renderApp } from '../support/render-app';
@@ -42,13 +43,32 @@ test('the goal turns over at midnight while the app is open', async () => {
 });
 
 test('the date is refreshed when the app returns to the foreground', async () => {
-  jest.mocked(AppState.addEventListener).mockClear();
+  const enterForeground = mockAppState();
   const { clock } = await renderApp({ data: DATA });
 
   clock.setDateTime('2027-01-06', '09:00');
-  await act(async () =>
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')),
-  );
+  await enterForeground();
 
   expect(screen.getByText('Wednesday 6 January')).toBeOnTheScreen();
 });
+
+test.each(['/', '/settings'])(
+  'Try again restores navigation from home after a render error, from a start at %s',
+  async (path) => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const system = Object.defineProperty(createFakeSystem(), 'appVersion', {
+      get() {
+        throw new Error('appVersion is unavailable');
+      },
+    });
+    await renderApp({ data: DATA, path, services: { system } });
+    if (path === '/') await pressButton('Settings');
+    consoleError.mockRestore();
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+    await pressButton('Try again');
+    await pressButton(/^The Salt Orchard/);
+
+    expect(screen).toHavePathname('/projects/project-1');
+  },
+);
