@@ -26,7 +26,7 @@ export function createFlagsStore({
   flagStorage,
   logError,
 }: Pick<Services, 'flagStorage' | 'logError'>): FlagsStore {
-  return createStore<DeviceFlags>()(
+  const store = createStore<DeviceFlags>()(
     persist(() => DEFAULT_FLAGS, {
       name: 'device-flags',
       storage: createJSONStorage(() => ({
@@ -36,6 +36,9 @@ export function createFlagsStore({
       })),
     }),
   );
+  // A flag that is set before the stored ones are read overwrites them with defaults, so they are written again.
+  store.persist.onFinishHydration((flags) => store.setState(flags));
+  return store;
 }
 
 export function getPreferredLogMode(store: FlagsStore, projectId: string): LogMode {
