@@ -1,5 +1,5 @@
 import { endCatchUpPlans } from '@/domain/catch-up-plans';
-import type { Project, ProjectData } from '@/domain/entities';
+import type { Project, ProjectData, ProjectStatus } from '@/domain/entities';
 import type { LocalDate } from '@/domain/local-date';
 import { findProjectIssues, hasScheduleChanged } from '@/domain/project-edit';
 import type { ProjectFields } from '@/domain/project-schema';
@@ -57,25 +57,42 @@ export async function editProject(
   await store.commit((context) => buildProjectEditChanges(context, projectId, editedFields));
 }
 
-export async function archiveProject(store: AppStore, projectId: string): Promise<void> {
-  await store.commit(({ state, timestamp }) => {
-    const { project } = getProjectState(state, projectId);
-    const changes: StorageChange[] = [
-      { type: 'putProject', project: { ...project, status: 'archived', updatedAt: timestamp } },
-    ];
-    if (state.settings.widgetProjectId === projectId) {
-      changes.push({ type: 'putSettings', settings: { ...state.settings, widgetProjectId: null } });
-    }
-    return changes;
+function buildStatusChange(
+  { state, timestamp }: CommitContext,
+  projectId: string,
+  status: ProjectStatus,
+): StorageChange {
+  const { project } = getProjectState(state, projectId);
+  return { type: 'putProject', project: { ...project, status, updatedAt: timestamp } };
+}
+
+function buildWidgetProjectChange({ state }: CommitContext, widgetProjectId: string | null): StorageChange {
+  return { type: 'putSettings', settings: { ...state.settings, widgetProjectId } };
+}
+
+/** Also removes the project from the widget, and resolves to whether it was the widget's chosen project. */
+export async function archiveProject(store: AppStore, projectId: string): Promise<boolean> {
+  const { result } = await store.commitWithResult((context) => {
+    const isWidgetProject = context.state.settings.widgetProjectId === projectId;
+    const widgetChanges = isWidgetProject ? [buildWidgetProjectChange(context, null)] : [];
+    return {
+      changes: [buildStatusChange(context, projectId, 'archived'), ...widgetChanges],
+      result: isWidgetProject,
+    };
   });
+  return result;
 }
 
 /** The commit derives `completed` from `active` if the target is met. */
-export async function restoreProject(store: AppStore, projectId: string): Promise<void> {
-  await store.commit(({ state, timestamp }) => {
-    const { project } = getProjectState(state, projectId);
-    return [{ type: 'putProject', project: { ...project, status: 'active', updatedAt: timestamp } }];
-  });
+export async function restoreProject(
+  store: AppStore,
+  projectId: string,
+  { isWidgetProject = false } = {},
+): Promise<void> {
+  await store.commit((context) => [
+    buildStatusChange(context, projectId, 'active'),
+    ...(isWidgetProject ? [buildWidgetProjectChange(context, projectId)] : []),
+  ]);
 }
 
 export async function deleteProject(store: AppStore, projectId: string): Promise<void> {

@@ -1,5 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
+import { DEFAULT_SETTINGS } from '@/domain/entities';
+
 import { buildCatchUpPlan, buildLog, buildProject } from '../support/builders';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/render-app';
@@ -122,6 +124,20 @@ test('Archive moves the project to the collapsed section of the home screen', as
 
   expect(screen.getByRole('button', { name: 'Archived, 1 project' })).toBeCollapsed();
   expect(screen.queryByText('The Salt Orchard')).toBeNull();
+});
+
+test("undoing Archive makes the project the widget's chosen project again", async () => {
+  const { storage } = await renderEditForm({
+    settings: { ...DEFAULT_SETTINGS, widgetProjectId: 'project-1' },
+  });
+  await pressButton('Archive');
+
+  await pressButton('Undo');
+
+  expect(storage.getData()).toMatchObject({
+    projects: [{ status: 'active' }],
+    settings: { widgetProjectId: 'project-1' },
+  });
 });
 
 test('cancelling the Delete confirmation keeps the project and its logs', async () => {

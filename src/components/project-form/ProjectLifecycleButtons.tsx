@@ -26,8 +26,11 @@ export function ProjectLifecycleButtons({
 
   const archiving = useSubmit(
     async () => {
-      await archiveProject(store, project.id);
-      showToast({ message: 'Project archived', undo: () => restoreProject(store, project.id) });
+      const isWidgetProject = await archiveProject(store, project.id);
+      showToast({
+        message: 'Project archived',
+        undo: () => restoreProject(store, project.id, { isWidgetProject }),
+      });
       router.dismissTo('/');
     },
     { showsErrorToast: true },
