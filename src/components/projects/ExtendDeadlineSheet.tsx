@@ -10,7 +10,7 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { formatLongDate } from '@/domain/date-format';
-import { suggestDeadline } from '@/domain/forecast';
+import { describeForecast, suggestDeadline } from '@/domain/forecast';
 import { addDaysToDate, addMonthsToDate, getLaterDate } from '@/domain/local-date';
 import { findProjectIssues } from '@/domain/project-edit';
 import { getLatestDeadline } from '@/domain/project-schema';
@@ -61,9 +61,7 @@ function ExtendDeadlineForm({ projectState, onClose }: ExtendDeadlineProps): Rea
         </>
       }
     >
-      {suggestedDeadline && (
-        <AppText color="textMuted">{`At your recent pace you'll finish on ${formatLongDate(suggestedDeadline, today)}.`}</AppText>
-      )}
+      {suggestedDeadline && <AppText color="textMuted">{describeForecast(suggestedDeadline, today)}</AppText>}
       <ChipGroup label="Extend by">
         {presets.map((preset) => (
           <Chip
