@@ -1,4 +1,4 @@
-import { buildLog, buildProject } from '../../test/support/builders';
+import { buildCatchUpPlan, buildLog, buildProject } from '../../test/support/builders';
 import { buildDailyLogs, buildInput } from '../../test/support/progress-inputs';
 import { buildForecastSeries, calculateForecast, describeForecast, suggestDeadline } from './forecast';
 import { addDaysToDate } from './local-date';
@@ -78,6 +78,44 @@ describe('calculateForecast', () => {
     ],
   ])('is null %s', (_, input) => {
     expect(calculateForecast(input)).toBeNull();
+  });
+});
+
+describe('the forecast after a missed week and a catch-up plan', () => {
+  /** Builds an input on the morning after `planDeltas`, which follow 7 days on plan and 7 missed days. */
+  function buildPlanInput(windowDays, planDeltas) {
+    return buildInput({
+      logs: [
+        ...buildDailyLogs('2027-01-04', Array(7).fill(1_000)),
+        ...buildDailyLogs('2027-01-18', planDeltas),
+      ],
+      catchUpPlans: [buildCatchUpPlan({ createdOn: '2027-01-18', windowDays })],
+      today: addDaysToDate('2027-01-18', planDeltas.length),
+    });
+  }
+
+  it('is null until the plan has 3 days of data', () => {
+    expect(calculateForecast(buildPlanInput(7, [2_000, 2_000]))).toBeNull();
+  });
+
+  it('finishes on the deadline when the goals of a spread plan are met', () => {
+    expect(calculateForecast(buildPlanInput(null, [1_195, 1_195, 1_195])).finishDate).toBe('2027-02-22');
+  });
+
+  it("misses the deadline when the plan's own pace is too low", () => {
+    const forecast = calculateForecast(buildPlanInput(7, [600, 600, 600]));
+    expect(forecast).toMatchObject({ wordsPerWritingDay: 600, missesDeadline: true });
+  });
+
+  it.each([
+    ['cleared', 2_000, 1_000],
+    ['expired', 1_800, 900],
+  ])('samples 14 writing days again once the window is %s', (_, delta, expectedPace) => {
+    expect(calculateForecast(buildPlanInput(7, Array(7).fill(delta))).wordsPerWritingDay).toBe(expectedPace);
+  });
+
+  it('still suggests a deadline on the first day of the plan', () => {
+    expect(suggestDeadline(buildPlanInput(7, []))).toBe('2027-04-13');
   });
 });
 

@@ -1,3 +1,4 @@
+import { findActivePlan } from './catch-up-status';
 import { formatLongDate } from './date-format';
 import { buildGoalContext, calculateTodayGoal } from './goals';
 import {
@@ -34,9 +35,9 @@ export interface ForecastPoint {
   writtenWords: number;
 }
 
-/** Returns the words per writing day in the sample that ends on `endDay`, or 0 without enough data. */
-function calculateRecentPace(timeline: Timeline, endDay: number): number {
-  const sampleDays = listWritingDays(timeline.project, timeline.startDay, endDay).slice(-SAMPLE_WRITING_DAYS);
+/** Returns the words per writing day in a sample between `minDay` and `endDay`, or 0 without enough data. */
+function calculateRecentPace(timeline: Timeline, minDay: number, endDay: number): number {
+  const sampleDays = listWritingDays(timeline.project, minDay, endDay).slice(-SAMPLE_WRITING_DAYS);
   const loggedDayCount = timeline.days.filter(({ logCount }) => logCount > 0).length;
   const [firstDay] = sampleDays;
   if (firstDay === undefined || Math.min(sampleDays.length, loggedDayCount) < MIN_DATA_DAYS) return 0;
@@ -58,7 +59,9 @@ export function calculateForecast(input: ProgressInput): Forecast | null {
   const currentDay = toEpochDay(today);
   const { todayGoal, wordsToGo } = calculateTodayGoal(context, currentDay);
   const isTodaySampled = todayGoal !== null && wordsToGo === 0;
-  const pace = calculateRecentPace(timeline, isTodaySampled ? currentDay : currentDay - 1);
+  // The missed days before an active plan would give a late date to a writer who meets all of its goals.
+  const minDay = Math.max(timeline.startDay, findActivePlan(context, currentDay)?.createdDay ?? -Infinity);
+  const pace = calculateRecentPace(timeline, minDay, isTodaySampled ? currentDay : currentDay - 1);
   if (pace <= 0) return null;
 
   const todayWords = Math.max(0, getTimelineDay(timeline, currentDay).netWords);
@@ -95,7 +98,8 @@ export function buildForecastSeries(input: ProgressInput, endDate: LocalDate): F
 
 /** Returns a valid new deadline that the recent pace meets, or null unless the forecast misses the deadline. */
 export function suggestDeadline(input: ProgressInput): LocalDate | null {
-  const forecast = calculateForecast(input);
+  // A new catch-up plan has no pace of its own yet, so the days before it are sampled too.
+  const forecast = calculateForecast(input) ?? calculateForecast({ ...input, catchUpPlans: [] });
   if (!forecast?.missesDeadline) return null;
   const deadline = getLaterDate(forecast.finishDate, addDaysToDate(input.today, 1));
   return deadline <= getLatestDeadline(input.project.startDate) ? deadline : null;

@@ -136,8 +136,19 @@ describe('the daily history', () => {
   });
 });
 
-describe('the forecast series', () => {
-  it('first reaches the target on the finish date', () => {
+describe('the forecast', () => {
+  it('never misses the deadline while each goal of an active plan is met', () => {
+    const planArbitraries = [progressInputArbitrary, fc.option(windowDaysArbitrary, { freq: 2 }), fc.nat(6)];
+    assertProperty(...planArbitraries, (input, windowDays, dayCount) => {
+      fc.pre(calculateProgress(input).canCatchUp);
+      const endDate = addDaysToDate(input.today, dayCount);
+      const laterInput = meetGoalsThrough(startOfferedPlan(input, windowDays), endDate);
+      fc.pre(calculateProgress(laterInput).catchUp?.state === 'active');
+      expect(calculateForecast(laterInput)?.missesDeadline).not.toBe(true);
+    });
+  });
+
+  it('has a series that first reaches the target on the finish date', () => {
     assertProperty(progressInputArbitrary, (input) => {
       const forecast = calculateForecast(input);
       fc.pre(forecast !== null);
