@@ -32,6 +32,14 @@ describe('Take time off', () => {
     expect(readWidgetState(services).todayGoal).toBe(1_250);
   });
 
+  it('says before saving that a writer who is on track will be behind the new plan', async () => {
+    const data = { projects: [buildProject()], logs: [buildLog('2027-01-04', 4_000)] };
+    await renderApp({ data, today: '2027-01-08', path });
+    await pressButton('Take time off');
+    await addJanuaryRange(18, 27);
+    expect(screen.getByText(/you'll be 1,000 words behind/)).toBeOnTheScreen();
+  });
+
   it('takes today off with a single date', async () => {
     await renderProject();
     await pressButton('Take time off');

@@ -8,7 +8,9 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSheetDiscardGuard } from '@/components/ui/sheet-context';
 import { SheetContent } from '@/components/ui/SheetContent';
+import { previewProgress } from '@/domain/goal-preview';
 import { findProjectIssues, hasScheduleChanged } from '@/domain/project-edit';
+import { describeDeficitIncrease } from '@/domain/time-off';
 import { useAppStore, useShowToast, useToday } from '@/hooks/use-app';
 import { useSubmit } from '@/hooks/use-submit';
 import { editProject } from '@/stores/project-actions';
@@ -30,6 +32,8 @@ function TimeOffForm({ projectState, onClose }: TimeOffFormProps): ReactElement 
   const [issue] = findProjectIssues(fields, projectState, today);
   const hasChanges = hasScheduleChanged(project, fields);
   useSheetDiscardGuard(hasChanges);
+  const deficitText =
+    hasChanges && !issue && describeDeficitIncrease(progress, previewProgress(fields, projectState, today));
 
   const { submit, errorMessage } = useSubmit(
     async () => {
@@ -68,6 +72,11 @@ function TimeOffForm({ projectState, onClose }: TimeOffFormProps): ReactElement 
         onChange={setTimeOff}
       />
       {!issue && <DailyGoalPreview fields={fields} storedState={projectState} />}
+      {deficitText && (
+        <AppText variant="secondary" color="textMuted">
+          {deficitText}
+        </AppText>
+      )}
     </SheetContent>
   );
 }
