@@ -8,7 +8,7 @@ export interface Reminders {
   getPermission(): Promise<NotificationPermission>;
   /** Prompts if the permission is `requestable`. Resolves to the permission afterwards. */
   requestPermission(): Promise<NotificationPermission>;
-  /** Cancels every pending reminder and schedules `reminders`. */
+  /** Removes every pending or delivered reminder and schedules `reminders`. */
   replaceAll(reminders: readonly ScheduledReminder[]): Promise<void>;
   /** Calls `listener` once for each tap, including the tap that launched the app. Returns the unsubscribe function. */
   subscribeToTaps(listener: (path: string) => void): () => void;

@@ -9,6 +9,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -53,6 +54,11 @@ it('schedules future reminders at their local time and skips past ones', async (
       trigger: { type: 'date', date: new Date(2027, 0, 5, 19, 30).getTime() },
     },
   ]);
+});
+
+it('removes delivered reminders when the schedule is replaced', async () => {
+  await createDeviceReminders().replaceAll([]);
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
 it('keeps only the last schedule when calls overlap', async () => {

@@ -59,6 +59,8 @@ async function replaceReminders(reminders: readonly ScheduledReminder[]): Promis
   await Notifications.cancelAllScheduledNotificationsAsync();
   if (reminders.length > 0) await createAndroidChannel();
   for (const reminder of reminders) await scheduleReminder(reminder);
+  // A delivered reminder would keep showing a goal that has since changed or been met.
+  await Notifications.dismissAllNotificationsAsync();
 }
 
 export function createDeviceReminders(): Reminders {
