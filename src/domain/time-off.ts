@@ -54,7 +54,7 @@ export function formatDateRange({ startDate, endDate }: DateRange, today: LocalD
 export function describeDeficitIncrease(storedProgress: Progress, editedProgress: Progress): string | null {
   const { canCatchUp, deficit } = editedProgress;
   if (!canCatchUp || deficit <= storedProgress.deficit) return null;
-  return `This redraws your plan, so you'll be ${formatCount(deficit, 'word')} behind it. The new goal still finishes on time.`;
+  return `This redraws your schedule, so you'll be ${formatCount(deficit, 'word')} behind it. The new goal still finishes on time.`;
 }
 
 export function formatRangeLength({ startDate, endDate }: DateRange): string {
