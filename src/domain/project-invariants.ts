@@ -17,6 +17,10 @@ export function findFirstLogDate(logs: readonly WordLog[]): LocalDate | null {
   return firstDate;
 }
 
+export function canLogWords(project: Project, today: LocalDate): boolean {
+  return project.status !== 'archived' && today >= project.startDate;
+}
+
 /** Returns a message for the user if `written` is outside 0..MAX_WRITTEN_WORDS, and null otherwise. */
 export function getWrittenRangeError(written: number): string | null {
   if (written >= 0 && written <= MAX_WRITTEN_WORDS) return null;

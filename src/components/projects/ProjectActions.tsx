@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { ProjectProps } from '@/components/shell/ProjectRoute';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { canLogWords } from '@/domain/project-invariants';
 import { useAppStore, useToday } from '@/hooks/use-app';
 import { useSubmit } from '@/hooks/use-submit';
 import { restoreProject } from '@/stores/project-actions';
@@ -44,7 +45,7 @@ export function ProjectActions({
       <Button
         label="Log words"
         icon="penLine"
-        isDisabled={today < project.startDate}
+        isDisabled={!canLogWords(project, today)}
         onPress={() => onOpenSheet('log')}
       />
     </ButtonRow>

@@ -15,6 +15,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { describeCatchUp } from '@/domain/catch-up-text';
 import { formatCount, formatNumber, formatPercent } from '@/domain/number-format';
 import { describePace, describeToday } from '@/domain/progress-text';
+import { canLogWords } from '@/domain/project-invariants';
 import { getProjectPath } from '@/domain/route-paths';
 import { useAppState, useToday } from '@/hooks/use-app';
 import { usePressSpring } from '@/hooks/use-press-spring';
@@ -97,7 +98,7 @@ function ProjectCard({ projectState, onLog }: ProjectProps & LogActionProps): Re
                 <ProgressBar fraction={progress.todayProgress} isComplete={progress.isGoalMet} />
               )}
             </Pressable>
-            {today >= project.startDate && (
+            {canLogWords(project, today) && (
               <Button
                 label="Log"
                 accessibilityLabel={`Log words for ${project.title}`}

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { canLogWords } from '@/domain/project-invariants';
 import { getProjectPath, type ProjectSubpath } from '@/domain/route-paths';
 import { useToday } from '@/hooks/use-app';
 
@@ -32,7 +33,7 @@ export function ProjectDetailScreen({ projectState }: ProjectProps): ReactElemen
   const [selectedSheetName, setSelectedSheetName] = useState<ProjectSheetName | null>(null);
 
   const isArchived = project.status === 'archived';
-  const canLog = !isArchived && today >= project.startDate;
+  const canLog = canLogWords(project, today);
   const openSheetName = linkedSheetName === 'log' && canLog ? 'log' : selectedSheetName;
 
   function closeSheet(): void {
