@@ -34,6 +34,12 @@ describe('equivalent forms of one history', () => {
       'reversed rows and columns': 'Words,Date\n-50,2026-03-14\n2300,2026-03-10\n1200,2026-03-09',
       'a title, metadata, empty rows and a total':
         'Draft two, at last\nStart date;2026-03-01;Goal;9000\n;\nDay;Words written\n9 Mar 2026;1200\n\n10 Mar 2026;2300\n14 Mar 2026;-50\nTotal;3450',
+      'a summary beside the header':
+        'Date,Total,,Goal,9000\n2026-03-09,1200,,Left,5550\n2026-03-10,3500\n2026-03-14,3450',
+      'commas with spaces and grouped counts':
+        'Date, Words\n2026-03-09, 1,200\n2026-03-10, "2,300"\n2026-03-14, -50',
+      'a typed list': 'Draft two\nMarch 9, 2026 - 1,200 words\n10 Mar 2026: 2300\n14/3/2026 -50',
+      'a typed list with a header': 'Date, Total\nMar 9, 2026, 1200\nMar 10, 2026, 3500\nMar 14, 2026, 3450',
       'a repeated header': 'Date,Words\n2026-03-09,1200\nDate,Words\n2026-03-10,2300\n2026-03-14,-50',
       'goal and day-number columns':
         'Day,Date,Word goal,Words,Total words\n1,2026-03-09,900,1200,1200\n2,2026-03-10,900,2300,3500\n6,2026-03-14,900,-50,3450',
@@ -101,6 +107,15 @@ describe('questions', () => {
     ]);
   });
 
+  it('offers the year first when that order gives fewer years', () => {
+    const lines = ['Date,Daily words', '26-03-09,900', '26-03-10,100'];
+    expect(parseDeltas(lines, parseQuestion(lines).choices[0]?.answer)[0]).toEqual(['2026-03-09', 900]);
+  });
+
+  it('does not ask about two-digit years that come last', () => {
+    expect(parseDeltas(['Date,Daily words', '13/03/26,900', '14/03/26,100'])[0]).toEqual(['2026-03-13', 900]);
+  });
+
   it('takes the date order from a row without a count', () => {
     expect(parseDeltas(['Date,Daily words', '03/04/2026,900', '03/25/2026,'])).toEqual([['2026-03-04', 900]]);
   });
@@ -120,9 +135,19 @@ describe('questions', () => {
     ['countColumnIndex', ['Date,Words added,Words deleted', '2026-03-09,200,10']],
     ['countColumnIndex', ['Datum,Minuten', '2026-03-09,200']],
     ['countColumnIndex', ['2026-03-09,200,300']],
+    ['countColumnIndex', ['Date,Words behind,Total', '2026-03-09,400,1200']],
+    ['countColumnIndex', ['Date,Total,Words per day to finish', '2026-03-09,1200,1700']],
+    ['countColumnIndex', ['Date,Goal,Total,Difference', '2026-03-09,1667,1200,-467']],
+    ['countMode', ['Date,Word count at end of day', '2026-03-09,1200', '2026-03-10,1500']],
+    ['countMode', ['Date,Total', '2026-03-09,1200', '2026-03-10,600', '2026-03-11,900', '2026-03-12,800']],
+    ['projectTitle', ['Book,Date,Total', 'Tides,2026-03-09,1200', 'Moss,2026-03-09,300']],
     ['dateColumnIndex', ['Started,Ended,Words', '2026-03-09,2026-03-10,200']],
   ])('asks for %s in %j', (missingOption, lines) => {
     expect(parseQuestion(lines).missingOption).toBe(missingOption);
+  });
+
+  it('does not take a Book column of counts for project titles', () => {
+    expect(parseDeltas(['Date,Book,Daily total', '2026-03-09,200,300', '2026-03-10,50,90'])).toHaveLength(2);
   });
 
   it('reads the columns that the options name', () => {
@@ -180,6 +205,13 @@ describe('unreadable rows', () => {
     });
   });
 
+  it('reports a running total of 0 and continues from the previous total', () => {
+    expect(parseLines(['Date,Total', '2026-03-09,900', '2026-03-10,0', '2026-03-11,1000'])).toMatchObject({
+      rows: [{ delta: 900 }, { delta: 100 }],
+      invalidRows: [{ lineNumber: 3 }],
+    });
+  });
+
   it('reports an unreadable first row of a table without a header', () => {
     expect(parseLines(['2026-13-45,5', '2026-03-09,9', '2026-03-10,2']).invalidRows).toMatchObject([
       { lineNumber: 1 },
@@ -195,6 +227,13 @@ describe('notes', () => {
       expect(rows.map((row) => row.note)).toEqual([note, 'a, b']);
     },
   );
+
+  it('does not take the delimiter from lines inside a note', () => {
+    const note = '2026-01-01;5\n'.repeat(5).trim();
+    expect(parseLines(['Date,Daily words,Note', `2026-03-09,9,"${note}"`]).rows).toEqual([
+      { date: '2026-03-09', delta: 9, note },
+    ]);
+  });
 
   it('takes notes from the only text column of a table without a header', () => {
     expect(parseLines(['2026-03-09,9,Rain', '2026-03-10,2,']).rows[0]?.note).toBe('Rain');

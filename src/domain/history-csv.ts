@@ -1,10 +1,11 @@
 import { selectColumns } from './spreadsheet/column-selection';
+import { detectCountMode } from './spreadsheet/count-mode';
 import { readCsvTable } from './spreadsheet/csv-table';
-import { detectDateOrder, parseEntry } from './spreadsheet/history-entries';
-import { buildRows, isNonDecreasing, resolveEntryDate, sortEntries } from './spreadsheet/history-rows';
+import { detectDateOrder } from './spreadsheet/date-order';
+import { parseEntry } from './spreadsheet/history-entries';
+import { buildRows, resolveEntryDate, sortEntries } from './spreadsheet/history-rows';
 import type { HistoryCsvOptions, HistoryCsvResult, InvalidRow } from './spreadsheet/history-types';
 import { processInBatches, runSubtask, runTask, type IncrementalTask } from './spreadsheet/incremental-task';
-import { askForCountMode } from './spreadsheet/questions';
 import { selectRecords } from './spreadsheet/record-selection';
 import { ValidationError } from './validation-error';
 
@@ -53,15 +54,12 @@ function* parseHistory(text: string, options: HistoryCsvOptions): IncrementalTas
   const datedEntries = yield* runSubtask(dateTask, 0.85, 0.9);
   const sortedEntries = yield* runSubtask(sortEntries(datedEntries), 0.9, 0.95);
 
-  const knownCountMode = options.countMode ?? columns.declaredCountMode;
-  if (knownCountMode === null) {
-    // Templates fill future dates with 0, which must not hide that the earlier counts are totals.
-    const counts = sortedEntries
-      .filter(({ date }) => date <= (options.today ?? date))
-      .map(({ count }) => count);
-    if (counts.length > 0 && isNonDecreasing(counts)) return askForCountMode(counts);
-  }
-  const countMode = knownCountMode ?? 'delta';
+  // Templates fill future dates with 0, which must not hide that the earlier counts are totals.
+  const counts = sortedEntries
+    .filter(({ date }) => date <= (options.today ?? date))
+    .map(({ count }) => count);
+  const countMode = options.countMode ?? detectCountMode(columns.declaredCountMode, counts);
+  if (typeof countMode !== 'string') return countMode;
   const built = yield* runSubtask(buildRows(sortedEntries, countMode, options), 0.95, 1);
 
   return {
@@ -71,7 +69,7 @@ function* parseHistory(text: string, options: HistoryCsvOptions): IncrementalTas
       .concat(built.invalidRows)
       .sort((first, second) => first.lineNumber - second.lineNumber),
     countMode,
-    isCountModeDeclared: columns.declaredCountMode !== null,
+    canSwitchCountMode: columns.declaredCountMode !== 'delta',
     otherMeasureCount: selection.otherMeasureCount,
     truncatedNoteCount: built.truncatedNoteCount,
   };

@@ -93,7 +93,7 @@ export function ImportChoiceGroups({
           {renderChoice('includesSameDayRows', true, 'Include', "Added to that day's other logs")}
         </ListGroup>
       )}
-      {!history.isCountModeDeclared && (
+      {history.canSwitchCountMode && (
         <View style={styles.section}>
           <SectionHeading title="The numbers are" />
           <SegmentedControl

@@ -4,7 +4,13 @@ import { isBlankCell, parseCountCell } from './count-cell';
 import { getCell, type CsvRecord } from './csv-records';
 import { MAX_COLUMN_COUNT, type CsvTable } from './csv-table';
 import { parseDateCell, parseFormattedDate } from './date-cell';
-import { classifyHeading, isCountHeading, normalizeHeading, type HeadingKind } from './headings';
+import {
+  classifyHeading,
+  isCountHeading,
+  isQualifiedHeading,
+  normalizeHeading,
+  type HeadingKind,
+} from './headings';
 import type { AmbiguousHistory, CountMode, HistoryCsvOptions } from './history-types';
 import type { IncrementalTask } from './incremental-task';
 import { askForColumn, type ColumnSummary } from './questions';
@@ -66,6 +72,11 @@ function hasCounts({ kind, sampleCells }: Column): boolean {
   return sampleCells.some((cell) => isCountHeading(kind) || parseCountCell(cell) !== null);
 }
 
+/** A "Book" column of numbers holds the counts of one book, whereas a project can be titled "1984". */
+function hasProjectTitles(column: Column): boolean {
+  return column.kind === 'project' && (normalizeHeading(column.heading) !== 'book' || !hasCounts(column));
+}
+
 function findDateColumn(candidates: readonly Column[]): Column | undefined {
   return getOnlyColumn(candidates) ?? getOnlyColumn(candidates.filter(({ kind }) => kind === 'date'));
 }
@@ -74,21 +85,20 @@ function findCountColumn(candidates: readonly Column[], hasHeader: boolean): Col
   if (!hasHeader) return getOnlyColumn(candidates);
   // In novelWriter's export, "Words Changed" includes the words of notes.
   const novelColumn = candidates.find(({ heading }) => normalizeHeading(heading) === 'novel words');
+  if (novelColumn) return novelColumn;
   const namedColumns = candidates.filter(({ kind }) => isCountHeading(kind));
-  return (
-    novelColumn ??
-    getOnlyColumn(namedColumns) ??
-    getOnlyColumn(namedColumns.filter(({ kind }) => kind !== 'total'))
-  );
+  const column =
+    getOnlyColumn(namedColumns) ?? getOnlyColumn(namedColumns.filter(({ kind }) => kind !== 'total'));
+  return column && candidates.length > 1 && isQualifiedHeading(column.heading) ? undefined : column;
 }
 
-function getDeclaredCountMode(
-  countKind: HeadingKind | undefined,
-  columns: readonly Column[],
-): CountMode | null {
-  if (countKind === 'delta' || countKind === 'total') return countKind;
+function getDeclaredCountMode(countColumn: Column | undefined, columns: readonly Column[]): CountMode | null {
+  if (countColumn?.kind === 'total') return 'total';
+  if (!countColumn || isQualifiedHeading(countColumn.heading)) return null;
+  if (countColumn.kind === 'delta') return 'delta';
   // Next to a total column, and in TrackBear's export with its measure column, a plain count is a delta.
-  const isDelta = countKind === 'count' && columns.some(({ kind }) => kind === 'total' || kind === 'measure');
+  const isDelta =
+    countColumn.kind === 'count' && columns.some(({ kind }) => kind === 'total' || kind === 'measure');
   return isDelta ? 'delta' : null;
 }
 
@@ -133,8 +143,8 @@ export function* selectColumns(
     dateIndex,
     countIndex,
     noteIndex: options.noteColumnIndex ?? findNoteColumn(otherColumns, hasHeader)?.index ?? null,
-    projectIndex: otherColumns.find(({ kind }) => kind === 'project')?.index ?? null,
+    projectIndex: otherColumns.find(hasProjectTitles)?.index ?? null,
     measureIndex: otherColumns.find(({ kind }) => kind === 'measure')?.index ?? null,
-    declaredCountMode: getDeclaredCountMode(columns[countIndex]?.kind, otherColumns),
+    declaredCountMode: getDeclaredCountMode(columns[countIndex], otherColumns),
   };
 }

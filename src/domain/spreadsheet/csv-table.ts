@@ -7,6 +7,7 @@ import { parseFormattedDate } from './date-cell';
 import { classifyHeading, isCountHeading } from './headings';
 import { MAX_HISTORY_ROWS } from './history-types';
 import { runTask, type IncrementalTask } from './incremental-task';
+import { convertTypedList } from './typed-list';
 
 export interface CsvTable {
   delimiter: string;
@@ -18,7 +19,8 @@ export interface CsvTable {
 
 export const MAX_COLUMN_COUNT = 100;
 
-const DELIMITERS = [',', '\t', ';', '|'];
+/** The earlier one wins a tie. A comma with a space keeps the 1,200 of "2027-01-04, 1,200" in one cell. */
+const DELIMITERS = [', ', ',', '\t', ';', '|'];
 /** The delimiter and the header are detected in this many leading records. */
 const SAMPLE_RECORD_COUNT = 50;
 const SAMPLE_TEXT_LENGTH = 65_536;
@@ -39,22 +41,36 @@ function isDataRow(cells: readonly string[]): boolean {
   return hasDate(cells) && hasCount(cells);
 }
 
+function hasValue(cells: readonly string[]): boolean {
+  return hasDate(cells) || hasCount(cells);
+}
+
+/** Values to the right of the headings, such as "Goal, 50000", belong to a summary beside the table. */
 function isKnownHeader(cells: readonly string[]): boolean {
-  const kinds = cells.map(classifyHeading);
-  return kinds.includes('date') && kinds.some(isCountHeading) && !hasDate(cells) && !hasCount(cells);
+  const valueIndex = cells.findIndex((cell) => hasValue([cell]));
+  const kinds = (valueIndex === -1 ? cells : cells.slice(0, valueIndex)).map(classifyHeading);
+  return kinds.includes('date') && kinds.some(isCountHeading) && !isDataRow(cells);
+}
+
+function scoreDelimiter(sampleText: string, delimiter: string): number {
+  const rows = runTask(readCsvRecords(sampleText, delimiter, SAMPLE_RECORD_COUNT))
+    .slice(0, SAMPLE_RECORD_COUNT)
+    .map(listFilledCells);
+  const dataRowCount = rows.filter(isDataRow).length;
+  if (!rows.some(isKnownHeader)) return dataRowCount;
+  // A header with data outweighs any number of lines inside notes that look like rows.
+  return dataRowCount === 0 ? 1 : dataRowCount + SAMPLE_RECORD_COUNT;
 }
 
 /** Papa's own detection counts fields, which a title row or commas in dates and notes mislead. */
-function detectDelimiter(text: string): string {
+function detectLayout(text: string): { delimiter: string; isTypedList: boolean } {
   const sampleText = `${text.slice(0, SAMPLE_TEXT_LENGTH)}\n`;
-  const scores = DELIMITERS.map(
-    (delimiter) =>
-      runTask(readCsvRecords(sampleText, delimiter, SAMPLE_RECORD_COUNT))
-        .slice(0, SAMPLE_RECORD_COUNT)
-        .map(listFilledCells)
-        .filter((cells) => isDataRow(cells) || isKnownHeader(cells)).length,
-  );
-  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+  const scores = DELIMITERS.map((delimiter) => scoreDelimiter(sampleText, delimiter));
+  const maxScore = Math.max(...scores);
+  if (scoreDelimiter(convertTypedList(sampleText), '\t') > maxScore)
+    return { delimiter: '\t', isTypedList: true };
+  const delimiter = DELIMITERS.find((_, index) => maxScore > 0 && scores[index] === maxScore);
+  return { delimiter: delimiter ?? ',', isTypedList: false };
 }
 
 /** Returns the index of the first record below the header or the title. */
@@ -62,7 +78,6 @@ function findBodyIndex(sampleRows: readonly string[][]): number {
   const knownHeaderIndex = sampleRows.findIndex(isKnownHeader);
   if (knownHeaderIndex !== -1) return knownHeaderIndex + 1;
 
-  const hasValue = (cells: readonly string[]): boolean => hasDate(cells) || hasCount(cells);
   const dataRowIndex = sampleRows.findIndex(isDataRow);
   let bodyIndex = Math.max(0, dataRowIndex === -1 ? sampleRows.findIndex(hasValue) : dataRowIndex);
   // A preceding row with only a date or only a count is an incomplete data row, not a header.
@@ -74,8 +89,9 @@ function findBodyIndex(sampleRows: readonly string[][]): number {
 export function* readCsvTable(text: string): IncrementalTask<CsvTable> {
   const normalizedText = normalizeLines(text);
   yield 0;
-  const delimiter = detectDelimiter(normalizedText);
-  const allRecords = yield* readCsvRecords(normalizedText, delimiter, MAX_HISTORY_ROWS + SAMPLE_RECORD_COUNT);
+  const { delimiter, isTypedList } = detectLayout(normalizedText);
+  const tableText = isTypedList ? convertTypedList(normalizedText) : normalizedText;
+  const allRecords = yield* readCsvRecords(tableText, delimiter, MAX_HISTORY_ROWS + SAMPLE_RECORD_COUNT);
 
   const sampleRows = allRecords.slice(0, SAMPLE_RECORD_COUNT).map(listFilledCells);
   const bodyIndex = findBodyIndex(sampleRows);

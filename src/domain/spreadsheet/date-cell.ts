@@ -50,7 +50,7 @@ function parseSecondOfDay([, hour, minute, second = '0', meridiem]: RegExpExecAr
 }
 
 function createUnambiguousCell(date: LocalDate | null, secondOfDay: number): DateCell | null {
-  return date === null ? null : { dayFirst: date, monthFirst: date, secondOfDay };
+  return date === null ? null : { dayFirst: date, monthFirst: date, yearFirst: date, secondOfDay };
 }
 
 /** Parses a year, a month and a day, with an optional weekday and time. A time zone is not converted. */
@@ -69,7 +69,8 @@ export function parseFormattedDate(text: string): DateCell | null {
   const monthFirst = buildDate(third, first, second);
   const hasMonthName = Number.isNaN(Number(first + second));
   if (hasMonthName) return createUnambiguousCell(dayFirst ?? monthFirst, secondOfDay);
-  return dayFirst === null && monthFirst === null ? null : { dayFirst, monthFirst, secondOfDay };
+  if (dayFirst === null && monthFirst === null) return null;
+  return { dayFirst, monthFirst, yearFirst: buildDate(first, second, third), secondOfDay };
 }
 
 /** Also accepts 20270104 and serial numbers, which are valid only in a column known to hold dates. */

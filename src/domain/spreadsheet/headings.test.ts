@@ -4,7 +4,15 @@ it.each(
   Object.entries({
     date: ['Date', 'DAY', 'Date/Time', 'Session date', 'Date written'],
     delta: ['Words today', 'Daily total', 'Day total', 'words_added', 'New words', 'Words per day'],
-    total: ['Total', 'Running total', 'Words to date', 'Cumulative', 'totalWords', 'New total'],
+    total: [
+      'Total',
+      'Running total',
+      'Words to date',
+      'Cumulative',
+      'totalWords',
+      'New total',
+      'Total as of today',
+    ],
     count: ['Words', 'Word count', 'Words written', 'Count'],
     note: ['Notes', 'Comment'],
     unknown: [

@@ -3,8 +3,7 @@ import { isBlankCell, parseCountCell } from './count-cell';
 import { getCell, type CsvRecord } from './csv-records';
 import type { CsvTable } from './csv-table';
 import { parseDateCell, type DateCell } from './date-cell';
-import type { AmbiguousHistory, DateOrder, InvalidRow } from './history-types';
-import { askForDateOrder } from './questions';
+import type { InvalidRow } from './history-types';
 import { formatExcerpt, unescapeFormula } from './text-cell';
 
 /** A record whose cells are parsed, before the date order and the count mode are known. */
@@ -69,14 +68,4 @@ export function parseEntry(
     };
   }
   return { lineNumber, dateText, dateCell, count, note: readNote(record, table, columns.noteIndex) };
-}
-
-/** Returns the only order in which all dates are real, and asks if both or neither fit. */
-export function detectDateOrder(entries: readonly HistoryEntry[]): DateOrder | AmbiguousHistory {
-  const example = entries.find(({ dateCell }) => dateCell.dayFirst !== dateCell.monthFirst);
-  if (!example) return 'dayFirst';
-  const fitsDayFirst = entries.every(({ dateCell }) => dateCell.dayFirst !== null);
-  const fitsMonthFirst = entries.every(({ dateCell }) => dateCell.monthFirst !== null);
-  if (fitsDayFirst === fitsMonthFirst) return askForDateOrder(example.dateText, example.dateCell);
-  return fitsDayFirst ? 'dayFirst' : 'monthFirst';
 }

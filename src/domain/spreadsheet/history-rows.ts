@@ -22,6 +22,12 @@ interface BuiltRows {
   truncatedNoteCount: number;
 }
 
+const FIRST_PART_NAMES: Record<DateOrder, string> = {
+  dayFirst: 'day',
+  monthFirst: 'month',
+  yearFirst: 'year',
+};
+
 export const DELTA_LIMIT_MESSAGE = `One log can't add or cut more than ${formatNumber(MAX_DELTA_WORDS)} words.`;
 
 /** Returns null for an entry without a count. */
@@ -32,7 +38,7 @@ export function resolveEntryDate(
   if (count === null) return null;
   const date = dateCell[dateOrder];
   if (date !== null) return { lineNumber, date, secondOfDay: dateCell.secondOfDay, count, note };
-  const firstPart = dateOrder === 'dayFirst' ? 'day' : 'month';
+  const firstPart = FIRST_PART_NAMES[dateOrder];
   return { lineNumber, message: `“${formatExcerpt(dateText)}” isn't a date with the ${firstPart} first.` };
 }
 
@@ -55,10 +61,6 @@ export function* sortEntries(entries: readonly DatedEntry[]): IncrementalTask<Da
     );
 }
 
-export function isNonDecreasing(counts: readonly number[]): boolean {
-  return counts.every((count, index) => count >= (counts[index - 1] ?? 0));
-}
-
 /** Converts `entries`, in date order, to rows. An entry that changes nothing gives no row. */
 export function* buildRows(
   entries: readonly DatedEntry[],
@@ -74,6 +76,8 @@ export function* buildRows(
     if (today && date > today) return `${date} is in the future.`;
     if (earliestDate && date < earliestDate) return tooEarlyMessage;
     if (countMode === 'total' && count < 0) return "A running total can't be below 0.";
+    // Spreadsheets show 0 for a day that is not filled in.
+    if (countMode === 'total' && count === 0) return 'A running total of 0 would cut every word.';
     return Math.abs(delta) > MAX_DELTA_WORDS ? DELTA_LIMIT_MESSAGE : undefined;
   };
 

@@ -4,7 +4,7 @@ export const MAX_HISTORY_ROWS = 100_000;
 
 /** `delta`: each count is the words added. `total`: each count is a running total. */
 export type CountMode = 'delta' | 'total';
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
 /** An option that is set overrides detection. Column indexes are 0-based. */
 export interface HistoryCsvOptions {
@@ -38,8 +38,8 @@ export interface ParsedHistory {
   rows: HistoryRow[];
   invalidRows: InvalidRow[];
   countMode: CountMode;
-  /** False if the header does not determine `countMode`. */
-  isCountModeDeclared: boolean;
+  /** False if the header declares daily counts. Any other header may be misunderstood. */
+  canSwitchCountMode: boolean;
   /** The rows that were skipped because they measure something other than words. */
   otherMeasureCount: number;
   truncatedNoteCount: number;

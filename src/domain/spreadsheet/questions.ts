@@ -2,6 +2,7 @@ import { formatDate } from '../date-format';
 import type { LocalDate } from '../local-date';
 import { formatCount, formatNumber } from '../number-format';
 
+import type { HistoryEntry } from './history-entries';
 import type { AmbiguousHistory, DateOrder } from './history-types';
 import { formatExcerpt } from './text-cell';
 
@@ -13,6 +14,11 @@ export interface ColumnSummary {
 }
 
 const EXAMPLE_COUNT = 3;
+const DATE_ORDER_LABELS: Record<DateOrder, string> = {
+  dayFirst: 'Day first',
+  monthFirst: 'Month first',
+  yearFirst: 'Year first',
+};
 
 export function askForColumn(
   missingOption: 'dateColumnIndex' | 'countColumnIndex',
@@ -45,25 +51,19 @@ export function askForProjectTitle(
   };
 }
 
-/** `dates` holds the reading of `exampleText` under each order. */
-export function askForDateOrder(
-  exampleText: string,
-  dates: Record<DateOrder, LocalDate | null>,
-): AmbiguousHistory {
+/** Each choice shows how `example` reads in one of `orders`. */
+export function askForDateOrder(example: HistoryEntry, orders: readonly DateOrder[]): AmbiguousHistory {
   const describeReading = (date: LocalDate | null): string =>
-    `${formatExcerpt(exampleText)} is ${date === null ? 'not a date' : formatDate(date, 'd MMMM yyyy')}`;
+    `${formatExcerpt(example.dateText)} is ${date === null ? 'not a date' : formatDate(date, 'd MMMM yyyy')}`;
   return {
     status: 'ambiguous',
     missingOption: 'dateOrder',
-    message: 'Which comes first in these dates, the day or the month?',
-    choices: [
-      { label: 'Day first', detail: describeReading(dates.dayFirst), answer: { dateOrder: 'dayFirst' } },
-      {
-        label: 'Month first',
-        detail: describeReading(dates.monthFirst),
-        answer: { dateOrder: 'monthFirst' },
-      },
-    ],
+    message: `Which comes first in these dates, ${orders.includes('yearFirst') ? 'the year, ' : ''}the day or the month?`,
+    choices: orders.map((dateOrder) => ({
+      label: DATE_ORDER_LABELS[dateOrder],
+      detail: describeReading(example.dateCell[dateOrder]),
+      answer: { dateOrder },
+    })),
   };
 }
 
