@@ -7,6 +7,10 @@ import { expect, test } from './support/test';
 import { dragByTouch } from './support/touch';
 
 const DEMO_HISTORY = { data: buildDemoData, path: '/projects/salt-orchard/history' };
+const LONG_HISTORY = {
+  data: (today: string) => buildLongHistory({ today, logCount: 10_000, yearCount: 10 }),
+  path: '/projects/long-history/history',
+};
 const MAX_MOUNTED_ROW_COUNT = 60;
 
 const getLogRows = (page: Page) => page.getByRole('button', { name: /, total / });
@@ -76,13 +80,24 @@ test('a vertical drag on the chart scrolls and reads nothing out', async ({ page
   await expect(getBarChart(page)).toHaveAttribute('aria-valuetext', 'No day selected');
 });
 
+test('scrolling recycles rows, and a recycled row is closed', async ({ page }) => {
+  await openApp(page, LONG_HISTORY);
+  await dragByTouch(page, getLogRows(page).first(), { startRatio: 0.8, deltaX: -100 });
+  const swipedRow = await getLogRows(page).first().elementHandle();
+  const swipedLabel = await swipedRow.getAttribute('aria-label');
+
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, 5_000);
+
+  await expect.poll(() => swipedRow.getAttribute('aria-label')).not.toBe(swipedLabel);
+  await expect(getDeleteButton(page)).toBeHidden();
+  await expect.poll(async () => (await swipedRow.boundingBox()).x).toBeGreaterThan(0);
+});
+
 test('10,000 logs over 10 years scroll to the first with few rows and SVG nodes mounted', async ({
   page,
 }) => {
-  await openApp(page, {
-    data: (today) => buildLongHistory({ today, logCount: 10_000, yearCount: 10 }),
-    path: '/projects/long-history/history',
-  });
+  await openApp(page, LONG_HISTORY);
   await expect(getLogRows(page).first()).toBeVisible();
   expect(await page.getByRole('slider').locator('svg *').count()).toBeLessThan(30);
 

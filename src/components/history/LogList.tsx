@@ -46,7 +46,12 @@ const LogCell = memo(function LogCell(props: LogCellProps): ReactElement {
 
   return (
     <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
-      <SwipeToDelete isOpen={isOpen} onOpen={() => onOpenLogChange(row.log.id)} onDelete={handleDelete}>
+      <SwipeToDelete
+        itemId={row.log.id}
+        isOpen={isOpen}
+        onOpen={() => onOpenLogChange(row.log.id)}
+        onDelete={handleDelete}
+      >
         <LogRow row={row} onPress={handlePress} onDelete={handleDelete} />
       </SwipeToDelete>
     </View>
@@ -85,9 +90,7 @@ export function LogList({ items, header, footer, onEdit }: LogListProps): ReactE
             style={styles.heading}
           />
         ) : (
-          // The key keeps a recycled cell from inheriting the swipe state of another log.
           <LogCell
-            key={item.log.id}
             row={item}
             isFirst={items[index - 1]?.type !== 'row'}
             isLast={items[index + 1]?.type !== 'row'}

@@ -12,6 +12,8 @@ const DRAG_ACTIVATION_DISTANCE = 10;
 const FULL_SWIPE_RATIO = 0.55;
 
 interface SwipeToDeleteProps {
+  /** Changes when the list recycles this row for another item. */
+  itemId: string;
   /** A change to false closes the row. */
   isOpen: boolean;
   onOpen: () => void;
@@ -20,6 +22,7 @@ interface SwipeToDeleteProps {
 
 /** A short swipe to the left reveals a Delete button, and a long one deletes. */
 export function SwipeToDelete({
+  itemId,
   isOpen,
   onOpen,
   onDelete,
@@ -28,12 +31,17 @@ export function SwipeToDelete({
   const styles = useStyles();
   const fullSwipeDistance = useWindowDimensions().width * FULL_SWIPE_RATIO;
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [swipedItemId, setSwipedItemId] = useState<string | null>(null);
   // The button is mounted only while it is visible, which keeps it from screen readers.
-  const [isActionVisible, setIsActionVisible] = useState(false);
+  const isActionVisible = swipedItemId === itemId;
+  const isRecycled = swipedItemId !== null && !isActionVisible;
+  const shouldClose = isRecycled || (isActionVisible && !isOpen);
 
   useEffect(() => {
-    if (!isOpen && isActionVisible) swipeableRef.current?.close();
-  }, [isOpen, isActionVisible]);
+    // `reset` skips the animation, but only `close` disables the tap gesture that blocks presses on an open row.
+    if (isRecycled) swipeableRef.current?.reset();
+    if (shouldClose) swipeableRef.current?.close();
+  }, [isRecycled, shouldClose]);
 
   const fullSwipeGesture = useMemo(
     () =>
@@ -53,10 +61,10 @@ export function SwipeToDelete({
           ref={swipeableRef}
           simultaneousWithExternalGesture={fullSwipeGesture}
           onSwipeableOpenStartDrag={() => {
-            setIsActionVisible(true);
+            setSwipedItemId(itemId);
             onOpen();
           }}
-          onSwipeableClose={() => setIsActionVisible(false)}
+          onSwipeableClose={() => setSwipedItemId(null)}
           renderRightActions={() => (
             <View style={styles.action}>
               {isActionVisible && (
