@@ -42,6 +42,17 @@ test('months can be paged up to the deadline', async () => {
   expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
 });
 
+test('switching to Week from a month that contains today shows the current week', async () => {
+  await renderHistory({ logs: LOGS });
+  await pressControl('radio', 'Month');
+  await pressButton('Next month');
+  await pressButton('Previous month');
+
+  await pressControl('radio', 'Week');
+
+  expect(screen.getByRole('heading', { name: '4 – 10 Jan' })).toBeOnTheScreen();
+});
+
 test('a screen reader steps through the days, starting at today', async () => {
   await renderHistory({ logs: LOGS });
 

@@ -31,7 +31,7 @@ const Charts = memo(function Charts({ history }: { history: ChartHistory }): Rea
 
   function selectRangeKind(kind: RangeKind): void {
     setRangeKind(kind);
-    if (kind === 'project') setPagedDate(null);
+    if (kind === 'project' || model.todayIndex !== null) setPagedDate(null);
   }
 
   return (
