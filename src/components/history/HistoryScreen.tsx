@@ -10,6 +10,7 @@ import type { WordLog } from '@/domain/entities';
 import { buildDailyHistory } from '@/domain/history';
 import type { LocalDate } from '@/domain/local-date';
 import { buildLogRows } from '@/domain/log-list';
+import { canLogWords } from '@/domain/project-invariants';
 import { useToday } from '@/hooks/use-app';
 
 import { CalendarView } from './CalendarView';
@@ -29,7 +30,7 @@ export function HistoryScreen({ projectState }: ProjectProps): ReactElement {
 
   const editLog = useCallback((log: WordLog) => setLogTarget({ projectId: log.projectId, log }), []);
   const addLog = (date?: LocalDate): void => setLogTarget({ projectId: project.id, date });
-  const canLog = project.status !== 'archived' && today >= project.startDate;
+  const canLog = canLogWords(project, today);
   const viewProps = { projectState, dailyHistory, logRows, onEditLog: editLog };
 
   function renderBody(): ReactElement {

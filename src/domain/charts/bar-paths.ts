@@ -11,7 +11,7 @@ const MAX_GOAL_STEP_RATIO = 0.2;
 const MIN_STEP_WIDTH = 6;
 
 /** SVG path strings. One path holds all bars of a kind, so the node count does not depend on the range. */
-export interface BarPaths {
+interface BarPaths {
   /** Bars that meet their goal or have none. */
   metBars: string;
   belowGoalBars: string;

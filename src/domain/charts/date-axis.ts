@@ -3,7 +3,7 @@ import { listDatesInRange, toEpochDay, type LocalDate } from '../local-date';
 import type { ChartModel } from './chart-model';
 import { getDayX, type ChartFrame } from './scale';
 
-export interface DateLabel {
+interface DateLabel {
   text: string;
   isToday: boolean;
   left: number;
