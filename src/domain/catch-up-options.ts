@@ -11,7 +11,7 @@ import { MAX_CATCH_UP_DAYS, MIN_CATCH_UP_DAYS } from './limits';
 import { fromEpochDay, toEpochDay, type LocalDate } from './local-date';
 import { formatCount } from './number-format';
 import type { Progress } from './progress-types';
-import { buildTimeline, getTimelineDay } from './timeline';
+import { getTimeline, getTimelineDay } from './timeline';
 import { ValidationError } from './validation-error';
 
 export const WARNING_PACE_MULTIPLE = 3;
@@ -88,7 +88,7 @@ function projectGoalsFromToday(context: GoalContext, currentDay: number): Projec
 /** Reads the logs once, and returns a function that previews an offered option. */
 export function createCatchUpPreviewer(input: CatchUpInput): (windowDays: number | null) => CatchUpPreview {
   const { project, logs, today } = input;
-  const timeline = buildTimeline(project, logs);
+  const timeline = getTimeline(project, logs);
 
   return (windowDays) => {
     const resolvedPlans = resolvePlans(timeline, [createCatchUpPlan(input, windowDays, 'preview')]);

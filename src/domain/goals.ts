@@ -1,6 +1,6 @@
 import { findApplicablePlan, resolvePlans, type ResolvedPlan } from './catch-up-plans';
 import type { ProjectData } from './entities';
-import { buildTimeline, getTimelineDay, getWrittenAtStartOfToday, type Timeline } from './timeline';
+import { getTimeline, getTimelineDay, getWrittenAtStartOfToday, type Timeline } from './timeline';
 
 /** Everything that goals are calculated from. Building it is the only step that reads the logs. */
 export interface GoalContext {
@@ -21,7 +21,7 @@ export interface ProjectedGoal {
 }
 
 export function buildGoalContext({ project, logs, catchUpPlans }: ProjectData): GoalContext {
-  const timeline = buildTimeline(project, logs);
+  const timeline = getTimeline(project, logs);
   return { timeline, resolvedPlans: resolvePlans(timeline, catchUpPlans) };
 }
 

@@ -65,7 +65,7 @@ function sumLogsByDay(logs: readonly WordLog[], firstDay: number, minLastDay: nu
   return { netWordCounts, logCounts, earlierWords };
 }
 
-export function buildTimeline(project: Project, logs: readonly WordLog[]): Timeline {
+function buildTimeline(project: Project, logs: readonly WordLog[]): Timeline {
   const { startingWords, targetWords } = project;
   const startDay = toEpochDay(project.startDate);
   const deadlineDay = toEpochDay(project.deadline);
@@ -101,6 +101,17 @@ export function buildTimeline(project: Project, logs: readonly WordLog[]): Timel
     days.push(day);
   }
   return { project, written, totalWritingDays, startDay, deadlineDay, firstDay, days };
+}
+
+const timelinesByLogs = new WeakMap<readonly WordLog[], Timeline>();
+
+/** Memoized by the identity of both arguments: progress, forecast, history and widget share one timeline. */
+export function getTimeline(project: Project, logs: readonly WordLog[]): Timeline {
+  const cachedTimeline = timelinesByLogs.get(logs);
+  if (cachedTimeline?.project === project) return cachedTimeline;
+  const timeline = buildTimeline(project, logs);
+  timelinesByLogs.set(logs, timeline);
+  return timeline;
 }
 
 /** Outside `timeline.days`, every field but `isWritingDay` is valid. */
