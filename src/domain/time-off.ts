@@ -8,7 +8,6 @@ import {
   type LocalDate,
 } from './local-date';
 import { formatCount } from './number-format';
-import type { Progress } from './progress-types';
 
 /** A range that is being selected. After one date it is a valid single day, which a second date extends. */
 export interface RangeSelection {
@@ -48,13 +47,6 @@ export function formatDateRange({ startDate, endDate }: DateRange, today: LocalD
   // Relative to `endDate`, the start shows its year only if the two years differ.
   const startText = isOneMonth ? formatDate(startDate, 'd') : formatShortDate(startDate, endDate);
   return `${startText} – ${formatShortDate(endDate, today)}`;
-}
-
-/** Time off changes the planned total of past days too. Returns null unless that increases the deficit. */
-export function describeDeficitIncrease(storedProgress: Progress, editedProgress: Progress): string | null {
-  const { canCatchUp, deficit } = editedProgress;
-  if (!canCatchUp || deficit <= storedProgress.deficit) return null;
-  return `This redraws your schedule, so you'll be ${formatCount(deficit, 'word')} behind it. The new goal still finishes on time.`;
 }
 
 export function formatRangeLength({ startDate, endDate }: DateRange): string {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { previewProgress } from '@/domain/goal-preview';
+import { describeDeficitIncrease, previewProgress } from '@/domain/goal-preview';
 import { formatCount, formatNumber } from '@/domain/number-format';
 import type { Progress } from '@/domain/progress-types';
 import { hasScheduleChanged } from '@/domain/project-edit';
@@ -38,11 +38,13 @@ interface DailyGoalPreviewProps {
   storedState: ProjectState | null;
 }
 
-/** The daily goal that saving `fields` would give, and a notice if saving ends the catch-up plan. */
+/** The daily goal that saving `fields` would give, with its effect on the deficit and the catch-up plan. */
 export function DailyGoalPreview({ fields, storedState }: DailyGoalPreviewProps): ReactElement {
   const styles = useStyles();
   const today = useToday();
-  const { title, detail } = describeGoal(fields && previewProgress(fields, storedState, today));
+  const progress = fields && previewProgress(fields, storedState, today);
+  const { title, detail } = describeGoal(progress);
+  const deficitText = storedState && progress && describeDeficitIncrease(storedState.progress, progress);
   const endsPlan =
     fields !== null &&
     storedState?.progress.catchUp?.state === 'active' &&
@@ -61,6 +63,11 @@ export function DailyGoalPreview({ fields, storedState }: DailyGoalPreviewProps)
           </AppText>
         </View>
       </View>
+      {deficitText !== null && (
+        <AppText variant="secondary" color="textMuted">
+          {deficitText}
+        </AppText>
+      )}
       {endsPlan && (
         <Notice message="Saving this ends your catch-up plan. You can make a new one afterwards." />
       )}

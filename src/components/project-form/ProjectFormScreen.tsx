@@ -105,9 +105,9 @@ export function ProjectFormScreen({ projectState }: { projectState?: ProjectStat
         >
           <SpanFields {...sectionProps} />
           <WeekdayField {...sectionProps} />
+          <DailyGoalPreview fields={fields} storedState={storedState} />
           <TimeOffField {...sectionProps} errors={errors} />
         </View>
-        <DailyGoalPreview fields={fields} storedState={storedState} />
         {storedState && (
           <ProjectLifecycleButtons projectState={storedState} onDeleted={leaveGuard.allowLeave} />
         )}

@@ -8,9 +8,7 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSheetDiscardGuard } from '@/components/ui/sheet-context';
 import { SheetContent } from '@/components/ui/SheetContent';
-import { previewProgress } from '@/domain/goal-preview';
 import { findProjectIssues, hasScheduleChanged } from '@/domain/project-edit';
-import { describeDeficitIncrease } from '@/domain/time-off';
 import { useAppStore, useShowToast, useToday } from '@/hooks/use-app';
 import { useSubmit } from '@/hooks/use-submit';
 import { editProject } from '@/stores/project-actions';
@@ -32,8 +30,6 @@ function TimeOffForm({ projectState, onClose }: TimeOffFormProps): ReactElement 
   const [issue] = findProjectIssues(fields, projectState, today);
   const hasChanges = hasScheduleChanged(project, fields);
   useSheetDiscardGuard(hasChanges);
-  const deficitText =
-    hasChanges && !issue && describeDeficitIncrease(progress, previewProgress(fields, projectState, today));
 
   const { submit, errorMessage } = useSubmit(
     async () => {
@@ -72,11 +68,6 @@ function TimeOffForm({ projectState, onClose }: TimeOffFormProps): ReactElement 
         onChange={setTimeOff}
       />
       {!issue && <DailyGoalPreview fields={fields} storedState={projectState} />}
-      {deficitText && (
-        <AppText variant="secondary" color="textMuted">
-          {deficitText}
-        </AppText>
-      )}
     </SheetContent>
   );
 }

@@ -1,6 +1,5 @@
 import ArchiveIcon from 'lucide-react-native/icons/archive';
 import ArchiveRestoreIcon from 'lucide-react-native/icons/archive-restore';
-import ArrowRightIcon from 'lucide-react-native/icons/arrow-right';
 import BellIcon from 'lucide-react-native/icons/bell';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
@@ -16,7 +15,6 @@ import ChevronsLeftIcon from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRightIcon from 'lucide-react-native/icons/chevrons-right';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
-import ClipboardPasteIcon from 'lucide-react-native/icons/clipboard-paste';
 import CoffeeIcon from 'lucide-react-native/icons/coffee';
 import DatabaseIcon from 'lucide-react-native/icons/database';
 import DiffIcon from 'lucide-react-native/icons/diff';
@@ -55,7 +53,6 @@ import { useTheme, type ColorTokens } from '@/theme';
 const ICONS = {
   archive: ArchiveIcon,
   archiveRestore: ArchiveRestoreIcon,
-  arrowRight: ArrowRightIcon,
   bell: BellIcon,
   calendar: CalendarIcon,
   calendarClock: CalendarClockIcon,
@@ -71,7 +68,6 @@ const ICONS = {
   chevronsRight: ChevronsRightIcon,
   circleAlert: CircleAlertIcon,
   circleCheck: CircleCheckIcon,
-  clipboardPaste: ClipboardPasteIcon,
   coffee: CoffeeIcon,
   database: DatabaseIcon,
   diff: DiffIcon,

@@ -13,7 +13,7 @@ interface SelectableDayProps {
   isSelected: boolean;
   isDisabled: boolean;
   /** Tints a date between the two ends of a selected range. */
-  isInRange?: boolean;
+  isInRange: boolean;
   onSelect: (date: LocalDate) => void;
 }
 
@@ -23,7 +23,7 @@ export function SelectableDay({
   isToday,
   isSelected,
   isDisabled,
-  isInRange = false,
+  isInRange,
   onSelect,
 }: SelectableDayProps): ReactElement {
   const styles = useStyles();

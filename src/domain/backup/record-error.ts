@@ -9,7 +9,7 @@ const MAX_QUOTED_LENGTH = 40;
 const objectSchema = z.record(z.string(), z.unknown());
 
 /** Quotes text from the file, which can have any length. */
-export function quoteText(text: string): string {
+function quoteText(text: string): string {
   // A code point has at most two code units, so this slice holds one more code point than the limit.
   const characters = Array.from(text.slice(0, 2 * (MAX_QUOTED_LENGTH + 1)));
   const ellipsis = characters.length > MAX_QUOTED_LENGTH ? '…' : '';
