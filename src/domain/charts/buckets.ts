@@ -1,6 +1,8 @@
 import type { DateRange } from '../entities';
+import { calculateDayStartGoal, type GoalContext } from '../goals';
 import type { DailyHistoryEntry } from '../history';
-import { getIsoWeekday, type IsoWeekday, type LocalDate } from '../local-date';
+import { getIsoWeekday, toEpochDay, type IsoWeekday, type LocalDate } from '../local-date';
+import { getTimelineDay } from '../timeline';
 
 export type BucketUnit = 'day' | 'week' | 'month' | 'year';
 
@@ -15,7 +17,7 @@ export interface Bucket extends DateRange {
   writingDayCount: number;
   logCount: number;
   netWords: number;
-  /** The sum of the daily goals; null if no day has one. */
+  /** The goal at the start of the bucket; null if no day has one. */
   goalWords: number | null;
   /** The total on the last day that is not after today; null for a future bucket. */
   writtenWords: number | null;
@@ -48,12 +50,23 @@ function createBucket(date: LocalDate, dayIndex: number): Bucket {
   };
 }
 
+/** Sums the daily goals as if each were met. The actual ones would count the words of a missed day again. */
+function calculateGroupGoal({ startDate, dayCount }: Bucket, context: GoalContext): number {
+  const startDay = toEpochDay(startDate);
+  const { writtenBefore } = getTimelineDay(context.timeline, startDay);
+  let goalWords = 0;
+  for (let day = startDay; day < startDay + dayCount; day += 1)
+    goalWords += calculateDayStartGoal(context, day, writtenBefore + goalWords) ?? 0;
+  return goalWords;
+}
+
 /** Groups consecutive `days` by `unit`. `days[0]` is at `firstDayIndex` in the chart's range. */
 export function groupDays(
   days: readonly DailyHistoryEntry[],
   unit: BucketUnit,
   weekStart: IsoWeekday,
   firstDayIndex: number,
+  goalContext: GoalContext,
 ): Bucket[] {
   const buckets: Bucket[] = [];
   let bucket: Bucket | undefined;
@@ -71,7 +84,12 @@ export function groupDays(
     bucket.writtenWords = day.writtenWords ?? bucket.writtenWords;
     bucket.plannedWords = day.plannedWords;
   });
-  return buckets;
+  // The goals of a future bucket already assume that each one is met.
+  return buckets.map((group) =>
+    unit === 'day' || group.writtenWords === null
+      ? group
+      : { ...group, goalWords: calculateGroupGoal(group, goalContext) || null },
+  );
 }
 
 /** Returns the index of the bucket that contains `dayIndex`, which may be fractional, or of the nearest one. */

@@ -1,5 +1,6 @@
 import type { DateRange } from '../entities';
 import { buildForecastSeries, calculateForecast } from '../forecast';
+import { buildGoalContext, type GoalContext } from '../goals';
 import type { DailyHistoryEntry } from '../history';
 import {
   addDaysToDate,
@@ -19,6 +20,7 @@ const MAX_FORECAST_EXTENSION_RATIO = 0.25;
 export interface ChartHistory extends DateRange {
   /** One entry per date from `startDate` through `endDate`. */
   days: readonly DailyHistoryEntry[];
+  goalContext: GoalContext;
   today: LocalDate;
   deadline: LocalDate;
   forecastFinishDate: LocalDate | null;
@@ -66,5 +68,6 @@ export function buildChartHistory(
   const forecastTotals = forecastSeries.map(({ writtenWords }, index) =>
     index === 0 ? todayTotal : writtenWords,
   );
-  return { startDate, endDate, days, today, deadline, forecastFinishDate, forecastTotals };
+  const goalContext = buildGoalContext(input);
+  return { startDate, endDate, days, goalContext, today, deadline, forecastFinishDate, forecastTotals };
 }

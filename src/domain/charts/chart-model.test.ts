@@ -48,6 +48,13 @@ describe('buckets', () => {
     expect(buckets[1].writtenWords).toBeNull();
   });
 
+  test("a week's goal does not count the words of its missed days twice", () => {
+    const project = buildProject({ targetWords: 126_000, deadline: '2027-05-09' });
+    const logs = [buildLog('2027-05-02', 119_000), buildLog('2027-05-09', 7_000)];
+    const { buckets } = buildTestModel({ project, logs, today: '2027-05-09' });
+    expect(buckets.at(-1)).toMatchObject({ startDate: '2027-05-03', netWords: 7_000, goalWords: 7_000 });
+  });
+
   test('a position outside the project selects the nearest bucket', () => {
     const { buckets } = buildTestModel({}, { kind: 'month' });
     const findDate = (dayIndex) => buckets[findBucketIndex(buckets, dayIndex)].startDate;

@@ -63,7 +63,7 @@ export function buildChartModel(history: ChartHistory, range: ChartRange, weekSt
   const firstDayIndex = Math.max(0, historyStartIndex);
   const forecastTotals = sliceToRange(history.forecastTotals, todayIndex, dayCount);
   const unit = getBucketUnit(dayCount);
-  const buckets = groupDays(days, unit, weekStart, firstDayIndex);
+  const buckets = groupDays(days, unit, weekStart, firstDayIndex, history.goalContext);
   return {
     history,
     range,
