@@ -1,7 +1,7 @@
 export const APP_URL_SCHEME = 'inkpace';
 
 /** `log` opens the project with its Log sheet. */
-export type ProjectSubpath = 'log' | 'edit' | 'history' | 'snapshot';
+type ProjectSubpath = 'log' | 'edit' | 'history' | 'snapshot';
 
 /** Returns the route of a project. Screens, widgets and reminders all link through it. */
 export function getProjectPath(projectId: string, subpath?: ProjectSubpath): string {

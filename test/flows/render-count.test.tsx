@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { buildProject } from '../support/builders';
 import { enterText, pressButton } from '../support/interactions';
@@ -20,4 +20,14 @@ test("saving a log renders that project's card once, and no other card", async (
       .length;
   expect(countCardRenders('The Salt Orchard')).toBe(1);
   expect(countCardRenders('Winter Essays')).toBe(0);
+});
+
+test('saving a log and closing its sheet render the donut once', async () => {
+  await renderApp({ data: { projects: [buildProject()] }, path: '/projects/project-1?sheet=log' });
+  enterText('Number of words added', '640');
+  const renderView = jest.spyOn(View.prototype, 'render');
+
+  await pressButton('Save');
+
+  expect(renderView.mock.contexts.filter(({ props }) => props.role === 'img')).toHaveLength(1);
 });

@@ -10,7 +10,7 @@ import { restoreProject } from '@/stores/project-actions';
 
 export type ProjectSheetName = 'log' | 'catchUp' | 'extendDeadline' | 'timeOff';
 
-interface ProjectActionsProps extends ProjectProps {
+export interface ProjectActionsProps extends ProjectProps {
   onOpenSheet: (sheetName: ProjectSheetName) => void;
 }
 
