@@ -25,6 +25,9 @@ function emitLayoutEvents() {
 // React Native's Jest preset replaces both with class components.
 View.prototype.componentDidMount = emitLayoutEvents;
 ScrollView.prototype.componentDidMount = emitLayoutEvents;
+View.prototype.getBoundingClientRect = function () {
+  return getFrame(this.props.style);
+};
 
 // FlashList measures synchronously. This is its own Jest setup, without the export that version 2.0.2 lacks.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -1,4 +1,12 @@
-import { useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import {
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -36,7 +44,12 @@ interface ChartCardProps {
 export function ChartCard(props: ChartCardProps): ReactElement {
   const { model, axis, title, caption, legend, summary, series, footer } = props;
   const styles = useStyles();
+  const chartRef = useRef<View>(null);
   const [chartWidth, setChartWidth] = useState(0);
+  const measureChart = (): void =>
+    setChartWidth(Math.floor(chartRef.current?.getBoundingClientRect().width ?? 0));
+  // The first `onLayout` arrives only after the list has mounted its offscreen rows.
+  useLayoutEffect(measureChart, []);
   const { lineHeight, valueAxisWidth } = useAxisMetrics(model);
   const plotLeft = valueAxisWidth + PLOT_INSET;
   const plotWidth = chartWidth - plotLeft - PLOT_INSET;
@@ -60,6 +73,7 @@ export function ChartCard(props: ChartCardProps): ReactElement {
       <ChartHeader title={title} caption={caption} legend={legend} readout={readout} />
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
+          ref={chartRef}
           accessible
           // On iOS, `role="slider"` does not set the adjustable trait.
           accessibilityRole="adjustable"
@@ -70,7 +84,7 @@ export function ChartCard(props: ChartCardProps): ReactElement {
           aria-valuetext={readout ? joinReadout(readout) : `No ${model.unit} selected`}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
-          onLayout={(event) => setChartWidth(Math.floor(event.nativeEvent.layout.width))}
+          onLayout={measureChart}
           style={[styles.chart, { height: PLOT_HEIGHT + 2 * PLOT_INSET + lineHeight }]}
         >
           {plotWidth > 0 && (

@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
 import { LogSheet, type LogTarget } from '@/components/logs/LogSheet';
@@ -16,9 +15,6 @@ import { useToday } from '@/hooks/use-app';
 import { CalendarView } from './CalendarView';
 import { ChartsView } from './ChartsView';
 import { EmptyHistory } from './EmptyHistory';
-
-/** From iOS 26 a drag to the right anywhere goes back, which conflicts with dragging over a chart. */
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function HistoryScreen({ projectState }: ProjectProps): ReactElement {
   const { project, logs } = projectState;
@@ -42,7 +38,6 @@ export function HistoryScreen({ projectState }: ProjectProps): ReactElement {
 
   return (
     <Screen>
-      <Stack.Screen options={SCREEN_OPTIONS} />
       <ScreenHeader
         title="History"
         action={

@@ -6,6 +6,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useOverlayState } from '@/hooks/use-app';
 import { useTheme } from '@/theme';
 
+/** From iOS 26 a horizontal drag anywhere navigates back, which conflicts with charts and sliders. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** Hides `children` from screen readers while a sheet covers them. */
 function SheetUnderlay({ children }: PropsWithChildren): ReactElement {
   const isSheetOpen = useOverlayState((state) => state.openSheetIds.length > 0);
@@ -36,6 +39,8 @@ export function ScreenStack(): ReactElement {
         <Stack.Screen name="index" />
         <Stack.Screen name="new-project" options={formOptions} />
         <Stack.Screen name="projects/[projectId]/edit" options={formOptions} />
+        <Stack.Screen name="projects/[projectId]/history" options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="projects/[projectId]/snapshot" options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="settings/import-history" options={formOptions} />
       </Stack>
     </SheetUnderlay>

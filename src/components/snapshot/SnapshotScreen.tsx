@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -17,9 +16,6 @@ import { useCardModel } from './use-card-model';
 import { useSnapshotExport } from './use-snapshot-export';
 import { useSnapshotStyle } from './use-snapshot-style';
 
-// From iOS 26 a horizontal drag anywhere navigates back by default, which conflicts with the sliders.
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
-
 /** The height of one field and its error at font scale 1. The preview gets the rest of the space above the keyboard. */
 const FIELD_VIEWPORT_HEIGHT = 88;
 
@@ -35,7 +31,6 @@ export function SnapshotScreen({ projectState }: ProjectProps): ReactElement {
   return (
     // The footer stays mounted: its keyboard offset is read once, before the render that would remove it.
     <Screen avoidsKeyboard footer={<ExportActions {...snapshotExport} isHidden={isKeyboardVisible} />}>
-      <Stack.Screen options={SCREEN_OPTIONS} />
       {!isKeyboardVisible && (
         <ScreenHeader
           title="Snapshot"
