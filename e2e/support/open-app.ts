@@ -13,7 +13,7 @@ export const DEFAULT_TODAY = '2027-01-14';
 const LAUNCH_TIMEOUT_MS = 90_000;
 
 /** The status bar and home indicator of the iPhone of each width. */
-const SAFE_AREA_INSETS_BY_WIDTH = {
+const SAFE_AREA_INSETS_BY_WIDTH: Record<number, { top: number; bottom: number }> = {
   320: { top: 20, bottom: 0 },
   390: { top: 47, bottom: 34 },
   430: { top: 59, bottom: 34 },
@@ -34,7 +34,7 @@ async function waitForApp(page: Page) {
 
 async function emulateSafeArea(page: Page) {
   const session = await page.context().newCDPSession(page);
-  const insets = SAFE_AREA_INSETS_BY_WIDTH[page.viewportSize().width] ?? {};
+  const insets = SAFE_AREA_INSETS_BY_WIDTH[page.viewportSize()?.width ?? 0] ?? {};
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
