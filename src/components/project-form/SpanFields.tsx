@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { DateField } from '@/components/ui/DateField';
 import { TextField } from '@/components/ui/TextField';
@@ -9,14 +8,15 @@ import { getFormDeadline, getFormLengthText } from '@/domain/project-form';
 import { getLatestDeadline } from '@/domain/project-schema';
 import { useToday } from '@/hooks/use-app';
 
-import { formStyles, type FormSectionProps } from './form-section';
+import { FieldPair } from './FieldPair';
+import type { FormSectionProps } from './form-section';
 
 export function SpanFields({ values, errors, onChange }: FormSectionProps): ReactElement {
   const today = useToday();
   const maxMonthCount = MAX_SPAN_YEARS * 12;
   return (
     <>
-      <View style={formStyles.row}>
+      <FieldPair>
         <DateField
           label="Start"
           icon="calendar"
@@ -25,7 +25,6 @@ export function SpanFields({ values, errors, onChange }: FormSectionProps): Reac
           maxDate={clampDate(addMonthsToDate(today, maxMonthCount), MIN_DATE, MAX_DATE)}
           error={errors.startDate}
           onSelect={(startDate) => onChange({ startDate })}
-          style={formStyles.column}
         />
         <DateField
           label="Deadline"
@@ -35,9 +34,8 @@ export function SpanFields({ values, errors, onChange }: FormSectionProps): Reac
           maxDate={getLatestDeadline(values.startDate)}
           error={errors.deadline}
           onSelect={(deadline) => onChange({ spanEnd: { kind: 'deadline', deadline } })}
-          style={formStyles.column}
         />
-      </View>
+      </FieldPair>
       <TextField
         label="Length"
         hint="counting the first and last day"

@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/TextField';
 import { formatNumber } from '@/domain/number-format';
 import { parseInteger } from '@/domain/number-parsing';
+import { SPACING } from '@/theme';
 
-import { formStyles, type FormSectionProps } from './form-section';
+import { FieldPair } from './FieldPair';
+import type { FormSectionProps } from './form-section';
 
 const TARGET_PRESETS = [20_000, 50_000, 80_000, 100_000];
 
@@ -33,7 +35,6 @@ function NumberField({ text, ...fieldProps }: NumberFieldProps): ReactElement {
       value={isFocused ? text : groupDigits(text)}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
-      style={formStyles.column}
     />
   );
 }
@@ -41,8 +42,8 @@ function NumberField({ text, ...fieldProps }: NumberFieldProps): ReactElement {
 export function WordFields({ values, errors, onChange }: FormSectionProps): ReactElement {
   const targetWords = parseInteger(values.targetWordsText);
   return (
-    <View style={formStyles.section}>
-      <View style={formStyles.row}>
+    <View style={styles.section}>
+      <FieldPair>
         <NumberField
           label="Target words"
           placeholder="e.g. 80,000"
@@ -57,7 +58,7 @@ export function WordFields({ values, errors, onChange }: FormSectionProps): Reac
           error={errors.startingWords}
           onChangeText={(startingWordsText) => onChange({ startingWordsText })}
         />
-      </View>
+      </FieldPair>
       <ChipGroup label="Common targets">
         {TARGET_PRESETS.map((preset) => (
           <Chip
@@ -72,3 +73,5 @@ export function WordFields({ values, errors, onChange }: FormSectionProps): Reac
     </View>
   );
 }
+
+const styles = StyleSheet.create({ section: { gap: SPACING.sm } });
