@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { buildDemoData } from '../../dev/sample-data/demo-data';
 import { buildExtremeData } from '../../dev/sample-data/extreme-data';
@@ -14,7 +14,9 @@ function clickButton(page: Page, name: string | RegExp) {
 
 async function enterAmount(page: Page, amountText: string) {
   await clickButton(page, 'Log words');
-  await page.getByLabel('Number of words added').fill(amountText);
+  // The input takes focus once the sheet is open; filling it earlier scrolls the sheet's container.
+  await expect(page.getByLabel('Number of words added')).toBeFocused();
+  await page.keyboard.type(amountText);
 }
 
 function buildPhaseScenario(name: string, today: string, overrides = {}): Scenario {
@@ -80,6 +82,42 @@ export const scenarios: Scenario[] = [
     steps: async (page) => {
       await enterAmount(page, '1234567');
       await page.getByRole('switch', { name: 'Log a cut' }).click();
+    },
+  },
+  {
+    name: 'log-earlier-total',
+    data: buildDemoData,
+    path: DEMO_PATH,
+    steps: async (page) => {
+      await enterAmount(page, '31000');
+      await page.getByRole('radio', { name: 'New total' }).click();
+      await page.getByRole('radio', { name: 'Yesterday' }).click();
+    },
+  },
+  {
+    name: 'log-edit',
+    data: buildDemoData,
+    path: `${DEMO_PATH}/history`,
+    steps: (page) => page.getByText('Morning session').click(),
+  },
+  {
+    name: 'log-write-failure',
+    data: buildDemoData,
+    path: DEMO_PATH,
+    steps: async (page) => {
+      await enterAmount(page, '850');
+      await page.evaluate(() => window.previewControls.failNextWrite());
+      await clickButton(page, 'Save');
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'form-discard',
+    data: buildDemoData,
+    path: `${DEMO_PATH}/edit`,
+    steps: async (page) => {
+      await page.getByLabel('Title').fill('North of the River');
+      await clickButton(page, 'Close');
     },
   },
   {

@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { StatGrid, StatTile } from '@/components/ui/StatTile';
 import { formatCount, formatNumber, pluralizeNoun } from '@/domain/number-format';
@@ -7,6 +6,8 @@ import { calculateWritingStatistics } from '@/domain/writing-statistics';
 import { useToday } from '@/hooks/use-app';
 
 import type { HistoryViewProps } from './history-view-props';
+
+const TWO_COLUMN_MIN_WIDTH = 134;
 
 export function WritingStats({
   projectState: { logs, progress },
@@ -29,12 +30,14 @@ export function WritingStats({
   return (
     <StatGrid>
       {tiles.map(({ label, count, unit }) => (
-        <View key={label} style={styles.column}>
-          <StatTile label={label} value={count === null ? '—' : formatNumber(count)} unit={unit} />
-        </View>
+        <StatTile
+          key={label}
+          label={label}
+          value={count === null ? '—' : formatNumber(count)}
+          unit={unit}
+          minWidth={TWO_COLUMN_MIN_WIDTH}
+        />
       ))}
     </StatGrid>
   );
 }
-
-const styles = StyleSheet.create({ column: { flexGrow: 1, minWidth: '47%' } });

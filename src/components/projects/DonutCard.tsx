@@ -9,7 +9,7 @@ import { formatCount, formatNumber, formatPercent } from '@/domain/number-format
 import { describePace } from '@/domain/progress-text';
 import { createStylesHook, fitFontSize, RADII, SPACING, ThemeContext, THEMES } from '@/theme';
 
-const DONUT_SIZE = 220;
+const DONUT_SIZE = 210;
 /** Keeps today's goal in view on a short screen. */
 const SHORT_SCREEN_DONUT_SIZE = 192;
 const SHORT_SCREEN_HEIGHT = 700;
@@ -73,7 +73,7 @@ export function DonutCard({ projectState: { project, progress } }: ProjectProps)
 const useStyles = createStylesHook((colors) => ({
   card: {
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.xs,
     padding: SPACING.lg,
     borderRadius: RADII.sheet,
     borderWidth: 1,

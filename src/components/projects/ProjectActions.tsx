@@ -44,7 +44,8 @@ export function ProjectActions({
       )}
       <Button
         label="Log words"
-        icon="penLine"
+        // Without the icon, both buttons fit one row of a 320-point screen.
+        icon={needsLaterDeadline ? undefined : 'penLine'}
         isDisabled={!canLogWords(project, today)}
         onPress={() => onOpenSheet('log')}
       />

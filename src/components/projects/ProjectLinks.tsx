@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -20,7 +21,7 @@ export const ProjectLinks = memo(function ProjectLinks({
   onOpenSheet,
 }: ProjectLinksProps): ReactElement {
   return (
-    <>
+    <View>
       <ButtonRow hasEqualWidths>
         <Button
           label="History"
@@ -46,6 +47,6 @@ export const ProjectLinks = memo(function ProjectLinks({
           onPress={() => onOpenSheet('timeOff')}
         />
       )}
-    </>
+    </View>
   );
 });

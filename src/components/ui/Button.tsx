@@ -43,14 +43,14 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const color = LABEL_COLORS[variant];
+  const color = isDisabled ? 'text' : LABEL_COLORS[variant];
   return (
     <SpringPressable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, styles[size], styles[variant], style]}
+      style={[styles.button, styles[size], styles[variant], isDisabled && styles.disabled, style]}
     >
       {isBusy ? (
         <ActivityIndicator color={colors[color]} aria-hidden />
@@ -87,5 +87,6 @@ const useStyles = createStylesHook((colors) => ({
   quiet: {},
   danger: { backgroundColor: colors.danger },
   dangerTinted: { backgroundColor: colors.dangerTint },
+  disabled: { backgroundColor: colors.border },
   label: { flexShrink: 1 },
 }));

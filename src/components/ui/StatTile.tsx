@@ -6,19 +6,22 @@ import { SPACING } from '@/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
-const MIN_TILE_WIDTH = 88;
+const DEFAULT_MIN_WIDTH = 88;
+const LABEL_CHARACTER_WIDTH = 9;
 const VALUE_CHARACTER_WIDTH = 14;
 
 interface StatTileProps {
   label: string;
   value: string;
   unit: string;
+  /** At font scale 1. The default fits three tiles to a row. */
+  minWidth?: number;
 }
 
-export function StatTile({ label, value, unit }: StatTileProps): ReactElement {
-  // Equal bases give equal widths; a long value or large text raises the basis, which wraps the row.
-  const flexBasis =
-    Math.max(MIN_TILE_WIDTH, value.length * VALUE_CHARACTER_WIDTH) * useWindowDimensions().fontScale;
+export function StatTile({ label, value, unit, minWidth = DEFAULT_MIN_WIDTH }: StatTileProps): ReactElement {
+  // Equal bases give equal widths; long or large text raises the basis, which wraps the row.
+  const textWidth = Math.max(label.length * LABEL_CHARACTER_WIDTH, value.length * VALUE_CHARACTER_WIDTH);
+  const flexBasis = Math.max(minWidth, textWidth) * useWindowDimensions().fontScale;
   return (
     <Card
       accessible
@@ -37,7 +40,7 @@ export function StatTile({ label, value, unit }: StatTileProps): ReactElement {
   );
 }
 
-/** Lays tiles out three to a row, and fewer when their content is wider. */
+/** Lays out as many tiles to a row as fit. */
 export function StatGrid({ children }: PropsWithChildren): ReactElement {
   return <View style={styles.grid}>{children}</View>;
 }
