@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -53,7 +53,8 @@ function ToastCard({ toast }: { toast: ToastState }): ReactElement {
 export function ToastOverlay(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const toast = useOverlayState((state) => state.toast);
+  // Deferred, so that the result of the action that it reports is painted first.
+  const toast = useDeferredValue(useOverlayState((state) => state.toast));
   return (
     <View style={[styles.overlay, { bottom: insets.bottom + FOOTER_CLEARANCE }]}>
       {toast && <ToastCard key={toast.id} toast={toast} />}

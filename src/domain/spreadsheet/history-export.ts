@@ -27,7 +27,7 @@ function getUniqueTitle(title: string, usedTitles: ReadonlySet<string>): string 
 
 /** Serializes the logs of `projects`, each project in date order. */
 export function* serializeHistoryCsv(projects: readonly ProjectData[]): IncrementalTask<string> {
-  const lines = [HEADINGS.join(',')];
+  const chunks = [BYTE_ORDER_MARK, HEADINGS.join(','), LINE_END];
   const usedTitles = new Set<string>();
 
   for (const [index, { project, logs }] of projects.entries()) {
@@ -40,15 +40,15 @@ export function* serializeHistoryCsv(projects: readonly ProjectData[]): Incremen
         runningTotal += delta;
         return [title, date, delta, runningTotal, note];
       });
-      lines.push(
-        Papa.unparse(rows, {
-          newline: LINE_END,
-          quotes: [true, false, false, false, true],
-          escapeFormulae: FORMULA_PREFIX,
-        }),
-      );
+      const batchText = Papa.unparse(rows, {
+        newline: LINE_END,
+        quotes: [true, false, false, false, true],
+        escapeFormulae: FORMULA_PREFIX,
+      });
+      // `unparse` concatenates cell by cell. Joining copies the result to one string, which frees those pieces.
+      chunks.push([batchText, LINE_END].join(''));
     });
     yield* runSubtask(task, index / projects.length, (index + 1) / projects.length);
   }
-  return BYTE_ORDER_MARK + lines.join(LINE_END) + LINE_END;
+  return chunks.join('');
 }
