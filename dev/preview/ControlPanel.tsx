@@ -32,7 +32,7 @@ export function ControlPanel({ appWindow }: { appWindow: Window }): ReactElement
   const clock = clockOverride ?? readRealClock();
   const [statusText, setStatusText] = useState('');
 
-  function restartAfter(dataChange: Promise<void>): void {
+  function restartAfterDataChange(dataChange: Promise<void>): void {
     dataChange.then(
       () => appWindow.location.replace('/'),
       (error: unknown) => setStatusText(String(error)),
@@ -61,11 +61,14 @@ export function ControlPanel({ appWindow }: { appWindow: Window }): ReactElement
       <h2>Data</h2>
       <p>Each of these replaces what the preview has stored.</p>
       {DATA_SETS.map(({ label, buildData }) => (
-        <button key={label} onClick={() => restartAfter(controls.replaceAllData(buildData(clock.date)))}>
+        <button
+          key={label}
+          onClick={() => restartAfterDataChange(controls.replaceAllData(buildData(clock.date)))}
+        >
           {label}
         </button>
       ))}
-      <button onClick={() => restartAfter(controls.reset())}>Reset to a fresh install</button>
+      <button onClick={() => restartAfterDataChange(controls.reset())}>Reset to a fresh install</button>
 
       <h2>Clock</h2>
       <form action={(form) => setClock({ date: String(form.get('date')), hour: Number(form.get('hour')) })}>

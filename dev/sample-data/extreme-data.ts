@@ -45,9 +45,9 @@ function buildNumberedProject(today: LocalDate, projectNumber: number): ProjectD
 }
 
 export function buildExtremeData(today: LocalDate): StoredData {
-  const limitProjects = [buildLargestProject(today), buildUnbrokenTitleProject(today)];
-  const numberedProjects = Array.from({ length: PROJECT_COUNT - limitProjects.length }, (_, index) =>
+  const boundaryProjects = [buildLargestProject(today), buildUnbrokenTitleProject(today)];
+  const numberedProjects = Array.from({ length: PROJECT_COUNT - boundaryProjects.length }, (_, index) =>
     buildNumberedProject(today, index + 1),
   );
-  return combineProjects([...limitProjects, ...numberedProjects]);
+  return combineProjects([...boundaryProjects, ...numberedProjects]);
 }

@@ -10,7 +10,7 @@ const MAX_TOTAL_WORDS = 8_000_000;
 const CUT_PROBABILITY = 0.03;
 const NOTE_PROBABILITY = 0.1;
 
-export interface LongHistoryOptions {
+interface LongHistoryOptions {
   today: LocalDate;
   logCount: number;
   yearCount: number;

@@ -1,7 +1,7 @@
 const DATABASE_NAME = 'inkpace-preview';
 const STORE_NAMES = ['databases', 'documents'] as const;
 
-export type ObjectStoreName = (typeof STORE_NAMES)[number];
+type ObjectStoreName = (typeof STORE_NAMES)[number];
 
 function openIndexedDb(): Promise<IDBDatabase> {
   return new Promise((resolve, reject) => {

@@ -3,7 +3,7 @@ import type { NotificationPermission, Reminders } from '@/services/reminders';
 
 import { readPreviewSettings } from './preview-settings';
 
-export interface PreviewReminders extends Reminders {
+interface PreviewReminders extends Reminders {
   getScheduledReminders(): readonly ScheduledReminder[];
   simulateTap(path: string): void;
 }

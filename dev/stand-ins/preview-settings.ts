@@ -3,7 +3,7 @@ import type { ClockOverride } from './preview-controls';
 const STORAGE_KEY = 'preview-settings';
 
 /** The state of the controls that persists across reloads. */
-export interface PreviewSettings {
+interface PreviewSettings {
   clockOverride: ClockOverride | null;
   deniedPermissions: { photos: boolean; notifications: boolean };
   shouldFailNextLoad: boolean;

@@ -12,7 +12,7 @@ import { createSqlJsDriver } from './sql-js-driver';
 
 const FILE_NAME = 'inkpace.db';
 
-export interface PreviewStorage extends Storage {
+interface PreviewStorage extends Storage {
   failNextWrite(): void;
 }
 

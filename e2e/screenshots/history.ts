@@ -56,7 +56,7 @@ const selectRange = (name: string) => (page: Page) => page.getByRole('radio', { 
 const openCalendar = (page: Page) => page.getByRole('button', { name: 'Calendar' }).click();
 const getLogRow = (page: Page, index: number) => page.getByRole('button', { name: /, total / }).nth(index);
 
-async function readOutCharts(page: Page) {
+async function selectChartBuckets(page: Page) {
   await dragByTouch(page, page.getByRole('slider').first(), { startRatio: 0.15, deltaX: 40 });
   await dragByTouch(page, page.getByRole('slider').last(), { startRatio: 0.6, deltaX: 40 });
 }
@@ -79,7 +79,7 @@ export const scenarios: Scenario[] = [
   },
   { name: '10-years', ...getLongOptions(10) },
   { name: '30-years', ...getLongOptions(30) },
-  { name: 'read-out', ...BEHIND_PROJECT, steps: readOutCharts },
+  { name: 'read-out', ...BEHIND_PROJECT, steps: selectChartBuckets },
   {
     name: 'swiped-row',
     ...BEHIND_PROJECT,
@@ -91,7 +91,7 @@ export const scenarios: Scenario[] = [
   { name: 'completed', ...getDemoOptions('night-ferry') },
   { name: 'overdue', ...getSampleOptions(54, { dailyDeltas: listVariedDeltas(52, 880) }) },
   { name: 'extreme-numbers', ...EXTREME_PROJECT },
-  { name: 'extreme-read-out', ...EXTREME_PROJECT, steps: readOutCharts },
+  { name: 'extreme-read-out', ...EXTREME_PROJECT, steps: selectChartBuckets },
   { name: 'calendar', ...WEEKDAY_PROJECT, steps: openCalendar },
   {
     name: 'calendar-day-logs',

@@ -3,7 +3,7 @@ import type { CatchUpPlan, ProjectData } from './entities';
 import {
   calculateBasePace,
   calculateTodayGoal,
-  projectGoals,
+  buildProjectedGoals,
   type GoalContext,
   type ProjectedGoal,
 } from './goals';
@@ -16,7 +16,7 @@ import { ValidationError } from './validation-error';
 
 export const WARNING_PACE_MULTIPLE = 3;
 
-export interface CatchUpInput extends ProjectData {
+interface CatchUpInput extends ProjectData {
   progress: Progress;
   today: LocalDate;
 }
@@ -76,9 +76,9 @@ export function createCatchUpPlan(
   return { id, projectId: project.id, createdOn: today, deficit, windowDays, active: true, endedOn: null };
 }
 
-function projectGoalsFromToday(context: GoalContext, currentDay: number): ProjectedGoal[] {
+function buildProjectedGoalsFromToday(context: GoalContext, currentDay: number): ProjectedGoal[] {
   const { todayGoal, wordsToGo } = calculateTodayGoal(context, currentDay);
-  const laterGoals = projectGoals(context, currentDay);
+  const laterGoals = buildProjectedGoals(context, currentDay);
   if (todayGoal === null) return laterGoals;
   // `todayGoal` is 0 when today's cuts took the total below the target.
   const goal = todayGoal || wordsToGo;
@@ -92,7 +92,7 @@ export function createCatchUpPreviewer(input: CatchUpInput): (windowDays: number
 
   return (windowDays) => {
     const resolvedPlans = resolvePlans(timeline, [createCatchUpPlan(input, windowDays, 'preview')]);
-    const goals = projectGoalsFromToday({ timeline, resolvedPlans }, toEpochDay(today));
+    const goals = buildProjectedGoalsFromToday({ timeline, resolvedPlans }, toEpochDay(today));
     const clearedIndex = goals.findIndex(
       ({ day, writtenAtDayEnd }) => writtenAtDayEnd >= getTimelineDay(timeline, day).plannedAtDayEnd,
     );

@@ -1,5 +1,5 @@
 /** Each channel is in 0..255. */
-export type RgbColor = readonly [red: number, green: number, blue: number];
+type RgbColor = readonly [red: number, green: number, blue: number];
 
 /** `hue` is in 0..360; `saturation` and `lightness` are in 0..100. */
 export interface HslColor {

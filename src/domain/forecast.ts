@@ -29,7 +29,7 @@ export interface Forecast {
   writtenAtEndOfToday: number;
 }
 
-export interface ForecastPoint {
+interface ForecastPoint {
   date: LocalDate;
   /** The expected total at the end of `date`. */
   writtenWords: number;

@@ -8,7 +8,7 @@ export interface GoalContext {
   resolvedPlans: readonly ResolvedPlan[];
 }
 
-export interface TodayGoal {
+interface TodayGoal {
   todayGoal: number | null;
   wordsToGo: number;
 }
@@ -79,7 +79,7 @@ export function calculateTodayGoal(context: GoalContext, currentDay: number): To
 }
 
 /** Returns the goals after `currentDay`, assuming that today's goal and each later one is met. */
-export function projectGoals(context: GoalContext, currentDay: number): ProjectedGoal[] {
+export function buildProjectedGoals(context: GoalContext, currentDay: number): ProjectedGoal[] {
   const { timeline } = context;
   const projectedGoals: ProjectedGoal[] = [];
   let written = timeline.written + calculateTodayGoal(context, currentDay).wordsToGo;

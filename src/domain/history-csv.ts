@@ -60,18 +60,18 @@ function* parseHistory(text: string, options: HistoryCsvOptions): IncrementalTas
     .map(({ count }) => count);
   const countMode = options.countMode ?? detectCountMode(columns.declaredCountMode, counts);
   if (typeof countMode !== 'string') return countMode;
-  const built = yield* runSubtask(buildRows(sortedEntries, countMode, options), 0.95, 1);
+  const rowResult = yield* runSubtask(buildRows(sortedEntries, countMode, options), 0.95, 1);
 
   return {
     status: 'parsed',
-    rows: built.rows,
+    rows: rowResult.rows,
     invalidRows: invalidRows
-      .concat(built.invalidRows)
+      .concat(rowResult.invalidRows)
       .sort((first, second) => first.lineNumber - second.lineNumber),
     countMode,
     canSwitchCountMode: columns.declaredCountMode !== 'delta',
     otherMeasureCount: selection.otherMeasureCount,
-    truncatedNoteCount: built.truncatedNoteCount,
+    truncatedNoteCount: rowResult.truncatedNoteCount,
   };
 }
 

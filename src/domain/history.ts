@@ -1,4 +1,4 @@
-import { buildGoalContext, calculateDayStartGoal, projectGoals } from './goals';
+import { buildGoalContext, calculateDayStartGoal, buildProjectedGoals } from './goals';
 import { fromEpochDay, listDatesInRange, toEpochDay, type LocalDate } from './local-date';
 import type { ProgressInput } from './progress-types';
 import { getTimelineDay, getWrittenAtStartOfToday } from './timeline';
@@ -21,7 +21,9 @@ export function buildDailyHistory(input: ProgressInput): DailyHistoryEntry[] {
   const context = buildGoalContext(input);
   const { timeline } = context;
   const currentDay = toEpochDay(input.today);
-  const projectedGoalsByDay = new Map(projectGoals(context, currentDay).map(({ day, goal }) => [day, goal]));
+  const projectedGoalsByDay = new Map(
+    buildProjectedGoals(context, currentDay).map(({ day, goal }) => [day, goal]),
+  );
   // The last element of `timeline.days` is padding.
   const endDate = fromEpochDay(timeline.firstDay + timeline.days.length - 2);
 

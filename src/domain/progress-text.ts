@@ -5,7 +5,7 @@ import type { Progress } from './progress-types';
 
 export type Tone = 'neutral' | 'accent' | 'success' | 'danger';
 
-export interface PaceDescription {
+interface PaceDescription {
   text: string;
   tone: Tone;
 }
@@ -27,7 +27,7 @@ export function describePace(
 }
 
 /** A one-line summary of today: `emphasis` is displayed in bold and `detail` follows it directly. */
-export interface TodayDescription {
+interface TodayDescription {
   emphasis: string;
   detail: string;
 }
@@ -64,7 +64,7 @@ export function describeToday(progress: Progress, today: LocalDate): TodayDescri
   }
 }
 
-export interface StreakDescription {
+interface StreakDescription {
   label: 'Streak' | 'Longest streak';
   dayCount: number;
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {
-  logToday,
+  addTodayLog,
   meetGoalsThrough,
   progressInputArbitrary,
   PROPERTY_OPTIONS,
@@ -40,7 +40,7 @@ describe('goals', () => {
   it("never rise above the day-start goal because of today's logs", () => {
     assertProperty(progressInputArbitrary, deltaArbitrary, (input, delta) => {
       const dayStartGoal = getDayStartProgress(input).todayGoal ?? 0;
-      expect(calculateProgress(logToday(input, delta)).todayGoal ?? 0).toBeLessThanOrEqual(dayStartGoal);
+      expect(calculateProgress(addTodayLog(input, delta)).todayGoal ?? 0).toBeLessThanOrEqual(dayStartGoal);
     });
   });
 
@@ -97,7 +97,7 @@ describe('a catch-up window', () => {
   it("lowers today's goal only when the window goal is already met", () => {
     assertProperty(windowInputArbitrary, deltaArbitrary, (input, delta) => {
       const dayStartGoal = getDayStartProgress(input).todayGoal;
-      const { todayGoal, todayLogged } = calculateProgress(logToday(input, delta));
+      const { todayGoal, todayLogged } = calculateProgress(addTodayLog(input, delta));
       fc.pre(todayGoal !== dayStartGoal);
       expect(todayLogged).toBeGreaterThanOrEqual(dayStartGoal);
     });
@@ -106,7 +106,7 @@ describe('a catch-up window', () => {
   it('is active again once the log that cleared it is removed, whatever its stored active flag', () => {
     assertProperty(windowInputArbitrary, (input) => {
       const progress = calculateProgress(input);
-      const clearedInput = logToday(input, progress.catchUp.wordsToGo);
+      const clearedInput = addTodayLog(input, progress.catchUp.wordsToGo);
       const catchUpPlans = input.catchUpPlans.map((plan) => ({ ...plan, active: false }));
       expect(calculateProgress(clearedInput).catchUp.state).toBe('cleared');
       expect(calculateProgress({ ...input, catchUpPlans }).catchUp.state).toBe('active');

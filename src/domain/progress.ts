@@ -3,7 +3,7 @@ import type { ProjectData } from './entities';
 import { buildGoalContext, calculateDayStartGoal, calculateTodayGoal, type GoalContext } from './goals';
 import { fromEpochDay, toEpochDay, type LocalDate } from './local-date';
 import type { DatedGoal, Phase, Progress, ProgressInput } from './progress-types';
-import { calculateRecords, getCurrentStreak } from './streaks';
+import { calculateStreakStatistics, getCurrentStreak } from './streaks';
 import { getTimelineDay, listScheduledDays, type Timeline } from './timeline';
 
 function getPhase(timeline: Timeline, currentDay: number): Phase {
@@ -27,7 +27,7 @@ export function createProgressCalculator(projectData: ProjectData): (today: Loca
   const context = buildGoalContext(projectData);
   const { timeline } = context;
   const { project, written, totalWritingDays } = timeline;
-  const records = calculateRecords(timeline);
+  const streakStatistics = calculateStreakStatistics(timeline);
 
   return (today) => {
     const currentDay = toEpochDay(today);
@@ -51,9 +51,9 @@ export function createProgressCalculator(projectData: ProjectData): (today: Loca
       deficit,
       canCatchUp,
       catchUp: getCatchUpStatus(context, currentDay, canCatchUp),
-      currentStreakDays: getCurrentStreak(timeline, records, currentDay),
-      longestStreakDays: records.longestStreakDays,
-      bestDayWords: records.bestDayWords,
+      currentStreakDays: getCurrentStreak(timeline, streakStatistics, currentDay),
+      longestStreakDays: streakStatistics.longestStreakDays,
+      bestDayWords: streakStatistics.bestDayWords,
     };
   };
 }

@@ -6,7 +6,7 @@ import { findProjectIssues } from './project-edit';
 import { getLatestDeadline, type ProjectFields } from './project-schema';
 
 /** The deadline and the length determine each other; the one that the user set last is kept. */
-export type SpanEnd = { kind: 'deadline'; deadline: LocalDate } | { kind: 'length'; lengthText: string };
+type SpanEnd = { kind: 'deadline'; deadline: LocalDate } | { kind: 'length'; lengthText: string };
 
 export interface ProjectFormValues {
   title: string;
@@ -20,7 +20,7 @@ export interface ProjectFormValues {
 
 export type ProjectFormErrors = Partial<Record<keyof ProjectFields | 'length', string>>;
 
-export interface ProjectFormResult {
+interface ProjectFormResult {
   errors: ProjectFormErrors;
   /** Null while a field other than the title is invalid. */
   fields: ProjectFields | null;

@@ -22,7 +22,7 @@ export interface ScheduledReminder {
   path: string;
 }
 
-export interface ReminderInput {
+interface ReminderInput {
   projects: readonly ProjectData[];
   now: LocalDateTime;
   dayEndHour: number;

@@ -1,14 +1,14 @@
 import { getTimelineDay, type Timeline } from './timeline';
 import { listWritingDayFlags } from './writing-days';
 
-export interface Records {
+interface StreakStatistics {
   /** The streak at the end of each day of `timeline.days`. */
   streaks: readonly number[];
   longestStreakDays: number;
   bestDayWords: number | null;
 }
 
-export function calculateRecords(timeline: Timeline): Records {
+export function calculateStreakStatistics(timeline: Timeline): StreakStatistics {
   let streak = 0;
   let longestStreakDays = 0;
   let bestDayWords = 0;
@@ -22,7 +22,11 @@ export function calculateRecords(timeline: Timeline): Records {
   return { streaks, longestStreakDays, bestDayWords: bestDayWords > 0 ? bestDayWords : null };
 }
 
-export function getCurrentStreak(timeline: Timeline, { streaks }: Records, currentDay: number): number {
+export function getCurrentStreak(
+  timeline: Timeline,
+  { streaks }: StreakStatistics,
+  currentDay: number,
+): number {
   // Today is not over, so it does not end the streak when it has no log.
   const endDay = getTimelineDay(timeline, currentDay).logCount > 0 ? currentDay : currentDay - 1;
   const lastDay = timeline.firstDay + streaks.length - 1;

@@ -3,7 +3,7 @@ import { toEpochDay } from './local-date';
 import { listWritingDayFlags } from './writing-days';
 
 /** The values of one calendar day that do not depend on today's date. */
-export interface TimelineDay {
+interface TimelineDay {
   isWritingDay: boolean;
   /** True for a writing day from the start date through the deadline. */
   isScheduled: boolean;

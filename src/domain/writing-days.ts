@@ -1,7 +1,7 @@
 import type { Project } from './entities';
 import { getEpochDayWeekday, toEpochDay, type LocalDate } from './local-date';
 
-export type WritingSchedule = Pick<Project, 'writingWeekdays' | 'timeOff'>;
+type WritingSchedule = Pick<Project, 'writingWeekdays' | 'timeOff'>;
 
 /** Returns one flag per epoch day from `startDay` through `endDay`: true for a writing day. */
 export function listWritingDayFlags(schedule: WritingSchedule, startDay: number, endDay: number): boolean[] {

@@ -2,7 +2,7 @@ import type { WordLog } from './entities';
 import type { DailyHistoryEntry } from './history';
 import type { LocalDate } from './local-date';
 
-export interface WritingStatistics {
+interface WritingStatistics {
   /** All net words, including those of days off, per elapsed writing day; null before the first such day. */
   averageWords: number | null;
   /** The elapsed days that had a goal. */

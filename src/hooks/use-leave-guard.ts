@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
-export interface LeaveGuard {
+interface LeaveGuard {
   /** Whether a navigation waits for `confirmLeave` or `cancelLeave`. */
   isLeavePending: boolean;
   confirmLeave: () => void;

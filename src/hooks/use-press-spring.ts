@@ -11,7 +11,7 @@ import { MOTION } from '@/theme';
 
 const PRESSED_OPACITY = 0.85;
 
-export interface PressSpring {
+interface PressSpring {
   animatedStyle: AnimatedStyle<ViewStyle>;
   onPressIn: () => void;
   onPressOut: () => void;

@@ -6,7 +6,7 @@ import { useServices, useShowToast } from './use-app';
 
 export const SAVE_FAILURE_MESSAGE = "Couldn't save, try again";
 
-export interface SubmitOptions {
+interface SubmitOptions {
   /** Ignores calls after the first success: a closing sheet or screen still receives taps while it animates. */
   isSingleUse?: boolean;
   /** Also reports the failure in a toast, for a control that has no space for `errorMessage`. */

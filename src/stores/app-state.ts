@@ -19,7 +19,7 @@ export interface ProjectState extends ProjectRows {
   progress: Progress;
 }
 
-export type LoadStatus = 'loading' | 'ready' | 'failed' | 'newerSchema';
+type LoadStatus = 'loading' | 'ready' | 'failed' | 'newerSchema';
 
 export interface AppState {
   loadStatus: LoadStatus;

@@ -20,11 +20,9 @@ export interface CommitContext {
 }
 
 /** Validates an action's input and returns its changes. Throws `ValidationError` to reject the action. */
-export type ChangeBuilder = (
-  context: CommitContext,
-) => readonly StorageChange[] | Promise<readonly StorageChange[]>;
+type ChangeBuilder = (context: CommitContext) => readonly StorageChange[] | Promise<readonly StorageChange[]>;
 
-export interface ChangesWithResult<Result> {
+interface ChangesWithResult<Result> {
   changes: readonly StorageChange[];
   result: Result;
 }

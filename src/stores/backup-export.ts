@@ -6,7 +6,7 @@ import { selectStoredData } from './app-state';
 import type { AppStore } from './app-store';
 import { MAX_FILE_BYTES } from './read-text-file';
 
-export interface ExportedBackup {
+interface ExportedBackup {
   exportedAt: Timestamp;
   /** Whether the file is larger than `MAX_FILE_BYTES`, so that an import would reject it. */
   exceedsImportLimit: boolean;

@@ -7,7 +7,7 @@ import type { StorageChange } from '@/storage/storage';
 import type { AppState, ProjectRows, ProjectState } from './app-state';
 import type { TableState } from './apply-change';
 
-export interface DerivedState {
+interface DerivedState {
   state: AppState;
   /** The updates that bring the stored `status` and `active` columns in line with `state`. */
   derivedChanges: StorageChange[];

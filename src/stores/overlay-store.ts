@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   /** Defaults to `success`. */
   kind?: 'success' | 'error';

@@ -5,7 +5,7 @@ import type { AppStore } from './app-store';
 /** Each commit recalculates the project's progress, which is too slow for every keystroke or slider step. */
 const DEBOUNCE_DELAY_MS = 300;
 
-export interface SnapshotStyleWriter {
+interface SnapshotStyleWriter {
   /** Stores `style` after the debounce delay, unless a later call replaces it. */
   scheduleWrite: (style: SnapshotStyle) => void;
   /** Starts the pending write now. A style whose write failed is still pending. */

@@ -46,12 +46,12 @@ export async function importHistory(
     if (plan.errorMessage) throw new ValidationError(plan.errorMessage);
 
     const logs: WordLog[] = [];
-    const createLogsTask = processInBatches(plan.includedRows, (batch) => {
+    const logCreationTask = processInBatches(plan.includedRows, (batch) => {
       for (const { date, delta, note } of batch) {
         logs.push({ id: context.generateId(), projectId, date, delta, note, createdAt: context.timestamp });
       }
     });
-    await runInTimeSlices(createLogsTask, onProgress);
+    await runInTimeSlices(logCreationTask, onProgress);
 
     const editedFields = { startingWords: plan.startingWords, startDate: plan.startDate };
     const changes: StorageChange[] = [{ type: 'putLogs', projectId, logs }];

@@ -2,7 +2,7 @@ import type { IncrementalTask } from '@/domain/spreadsheet/incremental-task';
 
 export type ProgressListener = (progress: number) => void;
 
-const SLICE_MILLISECONDS = 40;
+const SLICE_DURATION_MS = 40;
 
 /**
  * Runs `task` and returns to the event loop between time slices, so that the screen keeps responding.
@@ -16,7 +16,7 @@ export async function runInTimeSlices<Result>(
   let sliceStartTime = performance.now();
   let step = task.next();
   while (!step.done) {
-    if (performance.now() - sliceStartTime >= SLICE_MILLISECONDS) {
+    if (performance.now() - sliceStartTime >= SLICE_DURATION_MS) {
       onProgress?.(step.value);
       await new Promise((resolve) => setTimeout(resolve, 0));
       if (signal?.aborted) throw new Error(`Task aborted at progress ${step.value}`);

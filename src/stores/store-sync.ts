@@ -4,7 +4,7 @@ import { createTaskQueue } from '@/storage/task-queue';
 import type { AppState } from './app-state';
 import type { AppStore } from './app-store';
 
-export interface StoreSync {
+interface StoreSync {
   /** Requests a run without a store change. */
   requestSync: () => void;
   stopSync: () => void;

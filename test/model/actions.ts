@@ -158,7 +158,7 @@ const DEVICE_ACTIONS = {
 
 export const ACTION_NAMES = Object.keys({ ...GLOBAL_ACTIONS, ...PROJECT_ACTIONS, ...DEVICE_ACTIONS });
 
-const isTrueOneInFive = fc.nat(4).map((value) => value === 0);
+const rareBooleanArbitrary = fc.nat(4).map((value) => value === 0);
 
 export const actionArbitrary = fc.record({
   // The repeated names are the most frequent in use.
@@ -171,14 +171,14 @@ export const actionArbitrary = fc.record({
     'moveDate',
     'createProject',
   ),
-  failsWrite: isTrueOneInFive,
+  failsWrite: rareBooleanArbitrary,
   index: fc.nat(100),
   words: fc.integer({ min: 1, max: 3_000 }),
-  isCut: isTrueOneInFive,
+  isCut: rareBooleanArbitrary,
   dayOffset: fc.integer({ min: -2, max: 12 }),
   dayCount: fc.integer({ min: 1, max: 25 }),
   weekdays: fc.subarray([...ISO_WEEKDAYS], { minLength: 3 }),
-  hasTimeOff: isTrueOneInFive,
+  hasTimeOff: rareBooleanArbitrary,
 });
 
 export async function runAction(harness, model, input) {

@@ -27,13 +27,13 @@ export function buildDailyLogs(startDate: string, deltas: readonly number[]) {
   return deltas.map((delta, index) => buildLog(addDaysToDate(startDate, index), delta));
 }
 
-export function logToday(input: ProgressInput, delta: number): ProgressInput {
+export function addTodayLog(input: ProgressInput, delta: number): ProgressInput {
   return delta === 0 ? input : { ...input, logs: [...input.logs, buildLog(input.today, delta)] };
 }
 
 /** Logs the words to go on each day from today through `endDate`, which becomes today. */
 export function meetGoalsThrough(input: ProgressInput, endDate: string): ProgressInput {
-  const metInput = logToday(input, calculateProgress(input).wordsToGo);
+  const metInput = addTodayLog(input, calculateProgress(input).wordsToGo);
   if (input.today >= endDate) return metInput;
   return meetGoalsThrough({ ...metInput, today: addDaysToDate(input.today, 1) }, endDate);
 }
@@ -98,7 +98,7 @@ export const progressInputArbitrary = fc
     return days.reduce(
       (input, { goalPercent, planChoice }, index) => {
         const delta = Math.max(-calculateProgress(input).written, Math.ceil((pace * goalPercent) / 100));
-        const loggedInput = logToday({ ...input, today: getDate(index) }, delta);
+        const loggedInput = addTodayLog({ ...input, today: getDate(index) }, delta);
         return planChoice === undefined ? loggedInput : startOfferedPlan(loggedInput, planChoice);
       },
       buildInput({ project, today: getDate(-1) }),

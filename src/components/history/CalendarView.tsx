@@ -31,7 +31,7 @@ export function CalendarView(props: CalendarViewProps): ReactElement {
   const { projectState, dailyHistory, logRows, onEditLog, onAddLog } = props;
   const { startDate, deadline } = projectState.project;
   const today = useToday();
-  const spareMargin = (useWindowDimensions().width - MIN_CARD_WIDTH) / 2 - SCREEN_GUTTER;
+  const availableMargin = (useWindowDimensions().width - MIN_CARD_WIDTH) / 2 - SCREEN_GUTTER;
   const historyEndDate = dailyHistory.at(-1)?.date ?? deadline;
   const [month, setMonth] = useState(clampDate(today, startDate, historyEndDate));
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
@@ -61,7 +61,7 @@ export function CalendarView(props: CalendarViewProps): ReactElement {
       <Card
         style={[
           styles.card,
-          spareMargin < SPACING.xs && { marginHorizontal: spareMargin, paddingHorizontal: 0 },
+          availableMargin < SPACING.xs && { marginHorizontal: availableMargin, paddingHorizontal: 0 },
         ]}
       >
         <MonthGrid

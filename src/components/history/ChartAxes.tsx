@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { ChartModel } from '@/domain/charts/chart-model';
-import { layoutDateLabels } from '@/domain/charts/date-axis';
+import { buildDateLabels } from '@/domain/charts/date-axis';
 import { getValueY, type ChartFrame } from '@/domain/charts/scale';
 import type { AxisTick } from '@/domain/charts/value-axis';
 
@@ -56,7 +56,7 @@ export const ChartAxes = memo(function ChartAxes({ model, frame, ticks }: ChartA
           {label}
         </AppText>
       ))}
-      {layoutDateLabels(model, frame, characterWidth).map(({ text, isToday, left, width }) => (
+      {buildDateLabels(model, frame, characterWidth).map(({ text, isToday, left, width }) => (
         <AppText
           key={left}
           {...textProps}

@@ -24,7 +24,7 @@ export function ProjectLifecycleButtons({
   const showToast = useShowToast();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
-  const archiving = useSubmit(
+  const archiveSubmission = useSubmit(
     async () => {
       const isWidgetProject = await archiveProject(store, project.id);
       showToast({
@@ -35,14 +35,14 @@ export function ProjectLifecycleButtons({
     },
     { showsErrorToast: true },
   );
-  const restoration = useSubmit(
+  const restoreSubmission = useSubmit(
     async () => {
       await restoreProject(store, project.id);
       showToast({ message: 'Project restored' });
     },
     { showsErrorToast: true },
   );
-  const deletion = useSubmit(
+  const deleteSubmission = useSubmit(
     async () => {
       await deleteProject(store, project.id);
       setIsConfirmingDelete(false);
@@ -62,7 +62,7 @@ export function ProjectLifecycleButtons({
             icon="archiveRestore"
             variant="secondary"
             size="compact"
-            onPress={restoration.submit}
+            onPress={restoreSubmission.submit}
           />
         ) : (
           <Button
@@ -70,7 +70,7 @@ export function ProjectLifecycleButtons({
             icon="archive"
             variant="secondary"
             size="compact"
-            onPress={archiving.submit}
+            onPress={archiveSubmission.submit}
           />
         )}
         <Button
@@ -87,10 +87,10 @@ export function ProjectLifecycleButtons({
         message={`“${project.title}”${logs.length > 0 ? ` and its ${formatCount(logs.length, 'log')}` : ''} will be deleted. This can't be undone.`}
         confirmLabel="Delete project"
         isDestructive
-        errorMessage={deletion.errorMessage}
-        onConfirm={deletion.submit}
+        errorMessage={deleteSubmission.errorMessage}
+        onConfirm={deleteSubmission.submit}
         onCancel={() => {
-          deletion.clearError();
+          deleteSubmission.clearError();
           setIsConfirmingDelete(false);
         }}
       />

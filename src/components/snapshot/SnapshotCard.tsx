@@ -19,14 +19,14 @@ export interface CardModel extends Omit<CardContextValue, 'unit'> {
 function CardParagraph({ field }: { field: 'title' | 'caption' }): ReactElement | null {
   const { content, layout } = useCard();
   const text = content[field];
-  const fit = layout[field];
-  if (!text || !fit) return null;
+  const textFit = layout[field];
+  if (!text || !textFit) return null;
   return (
     <CardText
       font={field === 'title' ? 'heading' : 'regular'}
-      fontSize={fit.fontSize}
-      lineHeight={fit.lineHeight}
-      width={fit.width}
+      fontSize={textFit.fontSize}
+      lineHeight={textFit.lineHeight}
+      width={textFit.width}
     >
       {text}
     </CardText>

@@ -30,7 +30,7 @@ export function ResultStep({
 }: ResultStepProps): ReactElement {
   const store = useAppStore();
   const showToast = useShowToast();
-  const undo = useSubmit(
+  const undoSubmission = useSubmit(
     async () => {
       await undoHistoryImport(store, receipt);
       showToast({ message: 'Import undone' });
@@ -47,9 +47,14 @@ export function ResultStep({
     <ImportLayout
       footer={
         <>
-          <ErrorText message={undo.errorMessage} isCentered />
+          <ErrorText message={undoSubmission.errorMessage} isCentered />
           <ButtonRow>
-            <Button label="Undo" variant="secondary" isBusy={undo.isSubmitting} onPress={undo.submit} />
+            <Button
+              label="Undo"
+              variant="secondary"
+              isBusy={undoSubmission.isSubmitting}
+              onPress={undoSubmission.submit}
+            />
             <Button label="Done" onPress={navigateBack} />
           </ButtonRow>
         </>

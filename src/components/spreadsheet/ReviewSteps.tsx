@@ -39,8 +39,8 @@ export function ReviewSteps({ projectState, text, onExit, onImported }: ReviewSt
       }),
     [answers, countModeOverride, today, deadline],
   );
-  const parsing = useHistoryParsing(text, options);
-  useAnnouncement('message' in parsing ? parsing.message : null);
+  const parsingState = useHistoryParsing(text, options);
+  useAnnouncement('message' in parsingState ? parsingState.message : null);
 
   function showPreviousStep(): void {
     setCountModeOverride({});
@@ -48,13 +48,13 @@ export function ReviewSteps({ projectState, text, onExit, onImported }: ReviewSt
     else setAnswers(answers.slice(0, -1));
   }
 
-  switch (parsing.status) {
+  switch (parsingState.status) {
     case 'parsing':
-      return <ProgressStep title="Reading your rows" progress={parsing.progress} onCancel={onExit} />;
+      return <ProgressStep title="Reading your rows" progress={parsingState.progress} onCancel={onExit} />;
     case 'ambiguous':
       return (
         <QuestionStep
-          question={parsing}
+          question={parsingState}
           onAnswer={(answer) => setAnswers([...answers, answer])}
           onBack={showPreviousStep}
         />
@@ -63,7 +63,7 @@ export function ReviewSteps({ projectState, text, onExit, onImported }: ReviewSt
       return (
         <PreviewStep
           projectState={projectState}
-          history={parsing}
+          history={parsingState}
           onChangeCountMode={(countMode) => setCountModeOverride({ countMode })}
           onBack={showPreviousStep}
           onImported={onImported}
@@ -73,7 +73,12 @@ export function ReviewSteps({ projectState, text, onExit, onImported }: ReviewSt
       return (
         <ImportLayout footer={<Button label="Back" variant="secondary" onPress={showPreviousStep} />}>
           <ScreenScrollView>
-            <MessageView kind="error" icon="table" title="This can't be imported" message={parsing.message} />
+            <MessageView
+              kind="error"
+              icon="table"
+              title="This can't be imported"
+              message={parsingState.message}
+            />
           </ScreenScrollView>
         </ImportLayout>
       );

@@ -36,7 +36,7 @@ export function SourceStep({
 }: SourceStepProps): ReactElement {
   const { files } = useServices();
   const [isProjectSheetOpen, setIsProjectSheetOpen] = useState(false);
-  const filePicking = useSubmit(
+  const pickFileSubmission = useSubmit(
     async () => {
       const file = await files.pickFile();
       if (file) onSubmit(await readTextFile(file));
@@ -68,11 +68,11 @@ export function SourceStep({
               icon="fileText"
               label="Choose a file"
               description="CSV or TSV, from a spreadsheet, TrackBear or novelWriter"
-              isBusy={filePicking.isSubmitting}
-              onPress={filePicking.submit}
+              isBusy={pickFileSubmission.isSubmitting}
+              onPress={pickFileSubmission.submit}
             />
           </ListGroup>
-          <ErrorText message={filePicking.errorMessage} />
+          <ErrorText message={pickFileSubmission.errorMessage} />
         </View>
         <View style={styles.section}>
           <SectionHeading title="Or paste rows" />

@@ -16,7 +16,7 @@ const DURATION_MS = 2800;
 const PARTICLE_INDEXES = Array.from({ length: 48 }, (_, index) => index);
 
 /** Multiples of an irrational `step`, modulo 1, are spread evenly over 0..1 without a random source. */
-function getScatterValue(index: number, step: number): number {
+function getQuasiRandomFraction(index: number, step: number): number {
   return (index * step) % 1;
 }
 
@@ -28,9 +28,9 @@ function Particle({
   elapsedFraction: SharedValue<number>;
 }): ReactElement {
   const { height } = useWindowDimensions();
-  const startOffset = getScatterValue(index, Math.SQRT2) * height * 0.7;
-  const speed = 1 + getScatterValue(index, Math.PI) * 0.4;
-  const spinDegrees = (getScatterValue(index, Math.E) - 0.5) * 1800;
+  const startOffset = getQuasiRandomFraction(index, Math.SQRT2) * height * 0.7;
+  const speed = 1 + getQuasiRandomFraction(index, Math.PI) * 0.4;
+  const spinDegrees = (getQuasiRandomFraction(index, Math.E) - 0.5) * 1800;
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [
       { translateY: elapsedFraction.get() * height * 1.8 * speed - startOffset },
@@ -38,7 +38,7 @@ function Particle({
       { rotate: `${elapsedFraction.get() * spinDegrees}deg` },
     ],
   }));
-  const left = `${getScatterValue(index, 0.618) * 100}%` as const;
+  const left = `${getQuasiRandomFraction(index, 0.618) * 100}%` as const;
   return (
     <Animated.View
       style={[

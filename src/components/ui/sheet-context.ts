@@ -2,7 +2,7 @@ import { createContext, use, useEffect } from 'react';
 
 import { useOverlayState } from '@/hooks/use-app';
 
-export interface SheetContextValue {
+interface SheetContextValue {
   sheetId: string;
   /** True once the opening animation has finished. Focusing an input earlier races that animation. */
   hasOpened: boolean;

@@ -9,7 +9,7 @@ export interface DataSummary {
   writtenWords: number;
 }
 
-export interface ListedLog extends WordLog {
+interface ListedLog extends WordLog {
   projectTitle: string;
 }
 

@@ -12,7 +12,7 @@ import {
   type RecordSchema,
 } from './record-schemas';
 
-export interface UnvalidatedTables {
+interface UnvalidatedTables {
   projects: readonly unknown[];
   logs: readonly unknown[];
   catchUpPlans: readonly unknown[];

@@ -1,10 +1,10 @@
 import { buildProject } from '../../../test/support/builders';
 import { buildTestModel } from '../../../test/support/chart-models';
-import { layoutDateLabels } from './date-axis';
+import { buildDateLabels } from './date-axis';
 
 function listLabelTexts(model) {
   const frame = { ...model.barAxis, width: 210, height: 100, dayCount: model.dayCount };
-  return layoutDateLabels(model, frame, 7)
+  return buildDateLabels(model, frame, 7)
     .sort((first, second) => first.left - second.left)
     .map(({ text, isToday }) => (isToday ? `[${text}]` : text));
 }

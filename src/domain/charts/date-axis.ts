@@ -26,7 +26,7 @@ function formatLabel(date: LocalDate, { history, range, unit }: ChartModel): str
 }
 
 /** Centres each label on its day within the frame, and omits one that would overlap a more important label. */
-export function layoutDateLabels(model: ChartModel, frame: ChartFrame, characterWidth: number): DateLabel[] {
+export function buildDateLabels(model: ChartModel, frame: ChartFrame, characterWidth: number): DateLabel[] {
   const labels: DateLabel[] = [];
   const isWeek = model.range.kind === 'week';
   for (const date of listLabelDates(model)) {

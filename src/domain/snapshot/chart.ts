@@ -13,7 +13,7 @@ export interface CardChart {
   endLabel: string;
 }
 
-export interface CardChartPaths extends CumulativePaths {
+interface CardChartPaths extends CumulativePaths {
   /** The horizontal translation that puts the first entry of `days` at 0 and the last at `width`. */
   offsetX: number;
 }

@@ -7,7 +7,7 @@ import type { Progress } from '../progress-types';
 import type { CardChart } from './chart';
 import { collapseWhitespace } from './style';
 
-export interface CardStat {
+interface CardStat {
   value: string;
   label: string;
 }
@@ -24,7 +24,7 @@ export interface CardContent {
   chart: CardChart | null;
 }
 
-export interface CardContentInput {
+interface CardContentInput {
   project: Project;
   progress: Progress;
   style: SnapshotStyle;

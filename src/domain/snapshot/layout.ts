@@ -53,7 +53,7 @@ function sumBlockHeights(heights: readonly number[], gap: number): number {
 }
 
 /** Title and caption, then the donut beside the chart, then the stats. */
-function layOutSquare(content: CardContent): CardLayout {
+function calculateSquareLayout(content: CardContent): CardLayout {
   const title = fitTitle(content, { maxFontSize: 72, maxHeight: 160 });
   // The caption directly under a title stays smaller than it.
   const maxCaptionFontSize = title ? Math.min(36, title.fontSize * 0.75) : 44;
@@ -77,7 +77,7 @@ function layOutSquare(content: CardContent): CardLayout {
 }
 
 /** One column: title, donut, chart, stats, and the caption last. */
-function layOutStory(content: CardContent): CardLayout {
+function calculateStoryLayout(content: CardContent): CardLayout {
   const title = fitTitle(content, { maxFontSize: 92, maxHeight: content.chart ? 200 : 250 });
   const caption = fitCaption(content, { maxFontSize: 46, maxHeight: content.chart ? 150 : 190 });
   const statsSize = getStatsSize(content, 176);
@@ -94,5 +94,5 @@ function layOutStory(content: CardContent): CardLayout {
 
 /** Sizes the text and the stats first, and gives the donut the remaining height. */
 export function calculateCardLayout(content: CardContent, format: SnapshotFormat): CardLayout {
-  return format === 'square' ? layOutSquare(content) : layOutStory(content);
+  return format === 'square' ? calculateSquareLayout(content) : calculateStoryLayout(content);
 }

@@ -1,6 +1,6 @@
 import type { SnapshotThemeId } from '../entities';
 
-export interface AccentSwatch {
+interface AccentSwatch {
   name: string;
   colorHex: string;
 }

@@ -4,7 +4,7 @@ import { askForDateOrder } from './questions';
 
 const YEAR_LAST_ORDERS: readonly DateOrder[] = ['dayFirst', 'monthFirst'];
 
-function fitsOrder(entries: readonly HistoryEntry[], order: DateOrder): boolean {
+function matchesDateOrder(entries: readonly HistoryEntry[], order: DateOrder): boolean {
   return entries.every(({ dateCell }) => dateCell[order] !== null);
 }
 
@@ -14,10 +14,10 @@ function countYears(entries: readonly HistoryEntry[], order: DateOrder): number 
 
 /** Most dates like 26-03-09 are real with the year first, so that order counts only if it gives fewer years. */
 function isYearFirstLikely(entries: readonly HistoryEntry[]): boolean {
-  if (!fitsOrder(entries, 'yearFirst')) return false;
+  if (!matchesDateOrder(entries, 'yearFirst')) return false;
   const yearCount = countYears(entries, 'yearFirst');
   return YEAR_LAST_ORDERS.every(
-    (order) => yearCount < countYears(entries, order) || !fitsOrder(entries, order),
+    (order) => yearCount < countYears(entries, order) || !matchesDateOrder(entries, order),
   );
 }
 
@@ -26,6 +26,6 @@ export function detectDateOrder(entries: readonly HistoryEntry[]): DateOrder | A
   const example = entries.find(({ dateCell }) => dateCell.dayFirst !== dateCell.monthFirst);
   if (!example) return 'dayFirst';
   if (isYearFirstLikely(entries)) return askForDateOrder(example, ['yearFirst', ...YEAR_LAST_ORDERS]);
-  const [order, otherOrder] = YEAR_LAST_ORDERS.filter((candidate) => fitsOrder(entries, candidate));
+  const [order, otherOrder] = YEAR_LAST_ORDERS.filter((candidate) => matchesDateOrder(entries, candidate));
   return order && !otherOrder ? order : askForDateOrder(example, YEAR_LAST_ORDERS);
 }

@@ -53,7 +53,7 @@ export function askForProjectTitle(
 
 /** Each choice shows how `example` reads in one of `orders`. */
 export function askForDateOrder(example: HistoryEntry, orders: readonly DateOrder[]): AmbiguousHistory {
-  const describeReading = (date: LocalDate | null): string =>
+  const describeParsedDate = (date: LocalDate | null): string =>
     `${formatExcerpt(example.dateText)} is ${date === null ? 'not a date' : formatDate(date, 'd MMMM yyyy')}`;
   return {
     status: 'ambiguous',
@@ -61,7 +61,7 @@ export function askForDateOrder(example: HistoryEntry, orders: readonly DateOrde
     message: `Which comes first in these dates, ${orders.includes('yearFirst') ? 'the year, ' : ''}the day or the month?`,
     choices: orders.map((dateOrder) => ({
       label: DATE_ORDER_LABELS[dateOrder],
-      detail: describeReading(example.dateCell[dateOrder]),
+      detail: describeParsedDate(example.dateCell[dateOrder]),
       answer: { dateOrder },
     })),
   };

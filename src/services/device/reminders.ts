@@ -11,7 +11,7 @@ import { toEpochMilliseconds } from './clock';
 const CHANNEL_ID = 'daily-reminder';
 
 /** iOS truncates a trigger to whole seconds and throws unless it is still in the future. */
-const MIN_LEAD_MILLISECONDS = 1_000;
+const MIN_LEAD_TIME_MS = 1_000;
 
 const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldShowBanner: true,
@@ -44,7 +44,7 @@ async function getPermission(): Promise<NotificationPermission> {
 
 async function scheduleReminder({ date, hour, minute, title, body, path }: ScheduledReminder): Promise<void> {
   const epochMilliseconds = toEpochMilliseconds({ date, hour, minute, second: 0 });
-  if (epochMilliseconds - Date.now() < MIN_LEAD_MILLISECONDS) return;
+  if (epochMilliseconds - Date.now() < MIN_LEAD_TIME_MS) return;
   await Notifications.scheduleNotificationAsync({
     content: { title, body, sound: true, data: { path } },
     trigger: {

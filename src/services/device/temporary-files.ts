@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { generateId } from './generate-id';
 
 /** A share target can still be reading a file after the share sheet closes. */
-const RETENTION_MILLISECONDS = 60 * 60 * 1000;
+const RETENTION_MS = 60 * 60 * 1000;
 
 /** In code points. At 4 bytes each, this leaves room for an extension within the 255-byte limit. */
 const MAX_BASE_NAME_LENGTH = 60;
@@ -24,7 +24,7 @@ function sanitizeFileName(fileName: string): string {
 function deleteExpiredEntries(rootDirectory: Directory): void {
   for (const entry of rootDirectory.list()) {
     // The absolute value covers entries created before the clock was set back.
-    if (Math.abs(Date.now() - parseInt(entry.name, 10)) > RETENTION_MILLISECONDS) entry.delete();
+    if (Math.abs(Date.now() - parseInt(entry.name, 10)) > RETENTION_MS) entry.delete();
   }
 }
 
