@@ -1,4 +1,4 @@
-import { addTimeOff, formatDateRange, formatRangeLength, selectRangeDate, sortTimeOff } from './time-off';
+import { addTimeOff, formatTimeOffRange, formatRangeLength, selectRangeDate, sortTimeOff } from './time-off';
 
 const buildRange = (startDate, endDate = startDate) => ({ startDate, endDate });
 const selectDates = (...dates) => dates.reduce(selectRangeDate, null);
@@ -54,7 +54,7 @@ describe('sortTimeOff', () => {
   });
 });
 
-describe('formatDateRange', () => {
+describe('formatTimeOffRange', () => {
   it.each([
     ['2027-01-18', '2027-01-18', 'Mon 18 Jan'],
     ['2027-01-18', '2027-01-24', '18 – 24 Jan'],
@@ -64,7 +64,7 @@ describe('formatDateRange', () => {
     ['2028-01-05', '2028-02-02', '5 Jan – 2 Feb 2028'],
     ['2026-01-05', '2027-01-09', '5 Jan 2026 – 9 Jan'],
   ])('formats %s to %s as "%s"', (startDate, endDate, expectedText) => {
-    expect(formatDateRange({ startDate, endDate }, '2027-01-04')).toBe(expectedText);
+    expect(formatTimeOffRange({ startDate, endDate }, '2027-01-04')).toBe(expectedText);
   });
 });
 

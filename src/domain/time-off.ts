@@ -41,7 +41,7 @@ export function sortTimeOff(timeOff: readonly DateRange[]): DateRange[] {
 }
 
 /** Formats "Mon 18 Jan", "18 – 24 Jan" or "28 Jan – 3 Feb". */
-export function formatDateRange({ startDate, endDate }: DateRange, today: LocalDate): string {
+export function formatTimeOffRange({ startDate, endDate }: DateRange, today: LocalDate): string {
   if (startDate === endDate) return formatWeekdayDate(startDate, today);
   const isOneMonth = getMonthStartDate(startDate) === getMonthStartDate(endDate);
   // Relative to `endDate`, the start shows its year only if the two years differ.

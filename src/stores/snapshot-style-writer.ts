@@ -2,7 +2,7 @@ import type { SnapshotStyle } from '@/domain/entities';
 
 import type { AppStore } from './app-store';
 
-/** Each commit recalculates the project's progress, which is too slow for every keystroke or slider step. */
+/** Each commit is a database transaction, which is too slow for every keystroke or slider step. */
 const DEBOUNCE_DELAY_MS = 300;
 
 interface SnapshotStyleWriter {

@@ -13,7 +13,7 @@ const FONT_SIZE = 11;
 const LINE_HEIGHT = 16;
 const CHARACTER_WIDTH = 7;
 /** Larger axis labels would leave no room for the plot; the read-out has the same values at full scale. */
-const MAX_FONT_SCALE = 1.2;
+const MAX_AXIS_FONT_SCALE = 1.2;
 
 interface AxisMetrics {
   characterWidth: number;
@@ -23,7 +23,7 @@ interface AxisMetrics {
 }
 
 export function useAxisMetrics({ barAxis, totalAxis }: ChartModel): AxisMetrics {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
   const characterWidth = CHARACTER_WIDTH * fontScale;
   const labelLength = Math.max(...[...barAxis.ticks, ...totalAxis.ticks].map(({ label }) => label.length));
   return {
@@ -42,7 +42,7 @@ interface ChartAxesProps {
 /** The value labels to the left of a plot, and the date labels under it. */
 export const ChartAxes = memo(function ChartAxes({ model, frame, ticks }: ChartAxesProps): ReactElement {
   const { characterWidth, lineHeight, valueAxisWidth } = useAxisMetrics(model);
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_AXIS_FONT_SCALE };
   return (
     <View aria-hidden style={styles.axes}>
       {ticks.map(({ value, label }) => (

@@ -6,13 +6,18 @@ import { SelectionCalendar } from '@/components/ui/SelectionCalendar';
 import { SheetContent } from '@/components/ui/SheetContent';
 import type { DateRange } from '@/domain/entities';
 import type { LocalDate } from '@/domain/local-date';
-import { formatDateRange, formatRangeLength, selectRangeDate, type RangeSelection } from '@/domain/time-off';
+import {
+  formatTimeOffRange,
+  formatRangeLength,
+  selectRangeDate,
+  type RangeSelection,
+} from '@/domain/time-off';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useToday } from '@/hooks/use-app';
 
 function describeSelection(selection: RangeSelection | null, today: LocalDate): string {
   if (!selection) return 'Tap your first day off.';
-  const rangeText = formatDateRange(selection.range, today);
+  const rangeText = formatTimeOffRange(selection.range, today);
   return selection.isComplete ? rangeText : `${rangeText}, or tap a last day.`;
 }
 

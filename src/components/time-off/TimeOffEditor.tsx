@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import type { DateRange } from '@/domain/entities';
 import type { LocalDate } from '@/domain/local-date';
-import { addTimeOff, formatDateRange, formatRangeLength, sortTimeOff } from '@/domain/time-off';
+import { addTimeOff, formatTimeOffRange, formatRangeLength, sortTimeOff } from '@/domain/time-off';
 import { useToday } from '@/hooks/use-app';
 import { SPACING } from '@/theme';
 
@@ -18,7 +18,7 @@ import { DateRangeForm } from './DateRangeForm';
 
 function TimeOffRow({ range, onRemove }: { range: DateRange; onRemove: () => void }): ReactElement {
   const fieldStyles = useFieldStyles();
-  const rangeText = formatDateRange(range, useToday());
+  const rangeText = formatTimeOffRange(range, useToday());
   return (
     <View style={fieldStyles.box}>
       <Icon name="calendarOff" size={17} color="textMuted" />
