@@ -2,6 +2,7 @@ import type { DailyHistoryEntry } from './history';
 import type { LocalDate } from './local-date';
 import { describeDelta } from './log-list';
 import { formatCount, formatNumber } from './number-format';
+import { clampFraction } from './number-range';
 
 /** `empty`: nothing is logged and nothing was due. `noGoal`: words on a writing day without a goal. */
 export type DayStatus =
@@ -22,7 +23,7 @@ export function getDayStatus(day: DailyHistoryEntry | undefined, today: LocalDat
 
 /** Returns the day's words as a fraction of its goal, from 0 to 1; null without a goal. */
 export function getGoalFraction(day: DailyHistoryEntry | undefined): number | null {
-  return day?.dailyGoal ? Math.max(0, Math.min(1, day.netWords / day.dailyGoal)) : null;
+  return day?.dailyGoal ? clampFraction(day.netWords / day.dailyGoal) : null;
 }
 
 /** Describes a day's words against its goal, such as "640 of 1,052 words". */

@@ -4,6 +4,7 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import { findBucketIndex } from '@/domain/charts/buckets';
 import type { ChartModel } from '@/domain/charts/chart-model';
+import { clampNumber } from '@/domain/number-range';
 
 /** A touch that moves this far horizontally reads out; one that first moves this far vertically scrolls. */
 const DRAG_DISTANCE = 8;
@@ -47,7 +48,7 @@ export function useBucketSelection(model: ChartModel, plotLeft: number, plotWidt
     setSelectedIndex((index) =>
       index === null
         ? findBucketIndex(buckets, todayIndex ?? 0)
-        : Math.max(0, Math.min(buckets.length - 1, index + step)),
+        : clampNumber(index + step, 0, buckets.length - 1),
     );
   }
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/ui/AppText';
+import { clampNumber } from '@/domain/number-range';
 import { createStylesHook, RADII, SHADOWS, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 
 const THUMB_SIZE = 26;
@@ -37,7 +38,7 @@ export function ColorSlider({
   const roundedValue = Math.round(value);
 
   function changeValue(rawValue: number): void {
-    onChange(Math.min(maxValue, Math.max(0, Math.round(rawValue))));
+    onChange(clampNumber(Math.round(rawValue), 0, maxValue));
   }
 
   function moveThumb({ x }: { x: number }): void {

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { formatNumber } from '@/domain/number-format';
+import { clampFraction } from '@/domain/number-range';
 import type { ParsedHistory } from '@/domain/spreadsheet/history-types';
 import type { ImportPlan } from '@/domain/spreadsheet/import-plan';
 import { describeDateRange, listImportNotes } from '@/domain/spreadsheet/import-text';
@@ -46,7 +47,7 @@ export function PreviewSummary({ projectState, history, plan }: PreviewSummaryPr
             {`Total after importing · ${change}`}
           </AppText>
         </View>
-        <ProgressBar fraction={Math.min(1, Math.max(0, plan.resultingTotal / project.targetWords))} />
+        <ProgressBar fraction={clampFraction(plan.resultingTotal / project.targetWords)} />
       </Card>
       {notes.length > 0 && <Notice tone="accent" message={notes.join('\n')} />}
     </View>

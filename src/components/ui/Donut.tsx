@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
 
+import { clampFraction } from '@/domain/number-range';
 import { useSweep } from '@/hooks/use-sweep';
 import { PLANNED_ARC_OPACITY, useTheme } from '@/theme';
 
@@ -31,10 +32,6 @@ interface ArcProps {
   fraction: number;
   color: string;
   opacity?: number;
-}
-
-function clampFraction(fraction: number): number {
-  return Math.min(1, Math.max(0, fraction));
 }
 
 /** A round cap draws a dot even for an empty arc, so an arc of fraction 0 is transparent. */

@@ -1,5 +1,6 @@
 import { formatDate } from '../date-format';
 import { listDatesInRange, toEpochDay, type LocalDate } from '../local-date';
+import { clampNumber } from '../number-range';
 import type { ChartModel } from './chart-model';
 import { getDayX, type ChartFrame } from './scale';
 
@@ -33,7 +34,7 @@ export function buildDateLabels(model: ChartModel, frame: ChartFrame, characterW
     const text = formatLabel(date, model);
     const width = isWeek ? frame.width / model.dayCount : text.length * characterWidth;
     const centerX = getDayX(frame, toEpochDay(date) - toEpochDay(model.range.startDate) + 0.5);
-    const left = Math.max(0, Math.min(frame.width - width, centerX - width / 2));
+    const left = clampNumber(centerX - width / 2, 0, frame.width - width);
     const hasOverlap = labels.some((other) => left < other.left + other.width && other.left < left + width);
     if (isWeek || !hasOverlap) labels.push({ text, isToday: date === model.history.today, left, width });
   }
